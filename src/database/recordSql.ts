@@ -1,0 +1,148 @@
+// Records cross the native boundary as one JSON array a statement, which costs
+// one conversion instead of one for each column of each row.
+import { COLLECTIONS } from '../../protocol/records';
+import type { RunQuery, SqlStatement, SqlValue } from '../platform/services';
+import type { Collection, RecordSet, RecordTypes } from '../records/types';
+
+const VERSION_FIELDS = [
+  'id',
+  'updatedAt',
+  'deleted',
+  'purged',
+  'deviceId',
+] as const;
+
+const RECORD_FIELDS: {
+  [Name in Collection]: (keyof RecordTypes[Name] & string)[];
+} = {
+  entries: [...VERSION_FIELDS, 'title', 'pinned', 'pinnedAt', 'createdAt'],
+  bullets: [
+    ...VERSION_FIELDS,
+    'entryId',
+    'parentId',
+    'sortKey',
+    'text',
+    'completed',
+    'collapsed',
+    'conflictSourceId',
+  ],
+  photos: [
+    ...VERSION_FIELDS,
+    'bulletId',
+    'order',
+    'localUri',
+    'remoteKey',
+    'width',
+    'height',
+    'bytes',
+    'uploadState',
+  ],
+};
+
+const BOOLEAN_FIELDS = new Set([
+  'deleted',
+  'purged',
+  'pinned',
+  'completed',
+  'collapsed',
+]);
+
+/** An SQL expression for the JSON record of the current row of `collection`. */
+export function buildRecordExpression(collection: Collection): string {
+  const members = RECORD_FIELDS[collection].map(field => {
+    const column = `${collection}."${field}"`;
+    return BOOLEAN_FIELDS.has(field)
+      ? `'${field}', json(iif(${column}, 'true', 'false'))`
+      : `'${field}', ${column}`;
+  });
+  return `json_object(${members.join(', ')})`;
+}
+
+/** `clauses` is the SQL after `FROM collection`. Values belong in `parameters`. */
+export async function selectRecords<Name extends Collection>(
+  runQuery: RunQuery,
+  collection: Name,
+  clauses: string,
+  parameters?: SqlValue[],
+): Promise<RecordTypes[Name][]> {
+  const [row] = await runQuery<{ records: string | null }>(
+    `SELECT group_concat(record) AS records FROM (
+       SELECT ${buildRecordExpression(collection)} AS record
+       FROM ${collection} ${clauses}
+     )`,
+    parameters,
+  );
+  return JSON.parse(`[${row?.records ?? ''}]`) as RecordTypes[Name][];
+}
+
+export function selectRecordsById<Name extends Collection>(
+  runQuery: RunQuery,
+  collection: Name,
+  ids: string[],
+): Promise<RecordTypes[Name][]> {
+  return selectRecords(
+    runQuery,
+    collection,
+    'WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+}
+
+/** SQL expressions for the sync columns of an upserted row. */
+export interface SyncColumnExpressions {
+  syncState: string;
+  syncedAt: string;
+  /** Evaluated against the existing row. A new row has no base record. */
+  baseRecord: string;
+}
+
+/** SQL that inserts or replaces the records in the JSON array bound to `?1`. */
+export function buildUpsertSql(
+  collection: Collection,
+  { baseRecord, ...syncColumns }: SyncColumnExpressions,
+): string {
+  const expressionsByColumn: Record<string, string> = { ...syncColumns };
+  for (const field of RECORD_FIELDS[collection]) {
+    expressionsByColumn[`"${field}"`] = `value ->> '$.${field}'`;
+  }
+  if (collection === 'entries') {
+    expressionsByColumn.ownerId = '(SELECT ownerId FROM device)';
+  }
+  const columns = Object.keys(expressionsByColumn);
+  const assignments = columns
+    .filter(column => column !== '"id"')
+    .map(column => `${column} = excluded.${column}`);
+
+  // SQLite needs the WHERE clause to tell ON CONFLICT from a join's ON.
+  return `INSERT INTO ${collection} (${columns.join(', ')})
+    SELECT ${Object.values(expressionsByColumn).join(', ')}
+    FROM json_each(?1) WHERE true
+    ON CONFLICT (id) DO UPDATE
+    SET ${assignments.join(', ')}, baseRecord = ${baseRecord}`;
+}
+
+function buildLocalWriteSql(collection: Collection): string {
+  return buildUpsertSql(collection, {
+    syncState: `(SELECT iif(ownerId IS NULL, 'local', 'pending') FROM device)`,
+    syncedAt: 'NULL',
+    baseRecord: `iif(${collection}.syncState = 'synced', ${buildRecordExpression(collection)}, ${collection}.baseRecord)`,
+  });
+}
+
+const LOCAL_WRITE_SQL: Record<Collection, string> = {
+  entries: buildLocalWriteSql('entries'),
+  bullets: buildLocalWriteSql('bullets'),
+  photos: buildLocalWriteSql('photos'),
+};
+
+/** Stores `records` as they are and marks them unsent. A synced row becomes the base record. */
+export function buildLocalWriteStatements(
+  records: Partial<RecordSet>,
+): SqlStatement[] {
+  return COLLECTIONS.filter(collection => records[collection]?.length).map(
+    collection => ({
+      sql: LOCAL_WRITE_SQL[collection],
+      parameters: [JSON.stringify(records[collection])],
+    }),
+  );
+}

@@ -1,0 +1,153 @@
+import { createBullet } from './factories';
+import { getNextTimestamp } from './timestamps';
+import type {
+  AnyRecord,
+  Bullet,
+  Collection,
+  Entry,
+  Photo,
+  RecordTypes,
+} from './types';
+
+/** Two concurrent versions of one record, and their common ancestor if it is known. */
+export interface Versions<Item> {
+  base: Item | null;
+  local: Item;
+  remote: Item;
+}
+
+export interface MergeResult<Item> {
+  record: Item;
+  /** A new bullet with the losing text, when both sides changed the text. */
+  conflictBullet: Bullet | null;
+}
+
+/** Sorts before the keys that 15 million insertions at the top of a list generate. */
+const LOSING_TITLE_SORT_KEY = 'V00000';
+
+/** The side that changed any of `fields`, or the later one when both did. A tie goes to `remote`. */
+function selectVersion<Item extends AnyRecord>(
+  { base, local, remote }: Versions<Item>,
+  ...fields: (keyof Item)[]
+): Item {
+  const isChanged = (version: Item): boolean =>
+    base === null || fields.some(field => version[field] !== base[field]);
+
+  if (isChanged(local) && isChanged(remote)) {
+    return local.updatedAt > remote.updatedAt ? local : remote;
+  }
+  return isChanged(local) ? local : remote;
+}
+
+/** An edit beats a delete, so every side that wrote must have deleted the record. */
+function mergeDeleted({ base, local, remote }: Versions<AnyRecord>): boolean {
+  const isRemoteUnchanged = remote.updatedAt === base?.updatedAt;
+  return local.deleted && (remote.deleted || isRemoteUnchanged);
+}
+
+function mergeText<Field extends 'text' | 'title'>(
+  versions: Versions<AnyRecord & Record<Field, string>>,
+  field: Field,
+): { winningText: string; losingText: string } {
+  const { base, local, remote } = versions;
+  const winner = selectVersion(versions, field);
+  const winningText = winner[field];
+  const losingText = (winner === local ? remote : local)[field];
+
+  if (losingText === winningText || losingText === base?.[field]) {
+    return { winningText, losingText: '' };
+  }
+  return winningText === ''
+    ? { winningText: losingText, losingText: '' }
+    : { winningText, losingText };
+}
+
+function mergeEntry(versions: Versions<Entry>): MergeResult<Entry> {
+  const { winningText, losingText } = mergeText(versions, 'title');
+  const record: Entry = {
+    ...selectVersion(versions, 'pinned', 'pinnedAt'),
+    title: winningText,
+    deleted: mergeDeleted(versions),
+  };
+  const position = {
+    entryId: record.id,
+    parentId: null,
+    sortKey: LOSING_TITLE_SORT_KEY,
+  };
+  return {
+    record,
+    conflictBullet: createConflictBullet(record.id, losingText, position),
+  };
+}
+
+function mergeBullet(versions: Versions<Bullet>): MergeResult<Bullet> {
+  const { winningText, losingText } = mergeText(versions, 'text');
+  const record: Bullet = {
+    ...selectVersion(versions, 'entryId', 'parentId', 'sortKey'),
+    text: winningText,
+    completed: selectVersion(versions, 'completed').completed,
+    collapsed: selectVersion(versions, 'collapsed').collapsed,
+    conflictSourceId: selectVersion(versions, 'conflictSourceId')
+      .conflictSourceId,
+    deleted: mergeDeleted(versions),
+  };
+  return {
+    record,
+    conflictBullet: createConflictBullet(record.id, losingText, record),
+  };
+}
+
+function mergePhoto(versions: Versions<Photo>): MergeResult<Photo> {
+  const record: Photo = {
+    ...selectVersion(versions, 'bulletId', 'order'),
+    remoteKey: selectVersion(versions, 'remoteKey').remoteKey,
+    localUri: selectVersion(versions, 'localUri').localUri,
+    uploadState: selectVersion(versions, 'uploadState').uploadState,
+    deleted: mergeDeleted(versions),
+  };
+  return { record, conflictBullet: null };
+}
+
+function createConflictBullet(
+  conflictSourceId: string,
+  text: string,
+  {
+    entryId,
+    parentId,
+    sortKey,
+  }: Pick<Bullet, 'entryId' | 'parentId' | 'sortKey'>,
+): Bullet | null {
+  return text === ''
+    ? null
+    : createBullet({ entryId, parentId, sortKey, text, conflictSourceId });
+}
+
+const FIELD_MERGERS: {
+  [Name in Collection]: (
+    versions: Versions<RecordTypes[Name]>,
+  ) => MergeResult<RecordTypes[Name]>;
+} = { entries: mergeEntry, bullets: mergeBullet, photos: mergePhoto };
+
+/** Merges field by field. The results are written by `deviceId`, 1 ms after both versions. */
+export function mergeRecord<Name extends Collection>(
+  collection: Name,
+  versions: Versions<RecordTypes[Name]>,
+  deviceId: string,
+): MergeResult<RecordTypes[Name]> {
+  const { local, remote } = versions;
+  const { record, conflictBullet }: MergeResult<RecordTypes[Name]> =
+    local.purged || remote.purged
+      ? { record: local.purged ? remote : local, conflictBullet: null }
+      : FIELD_MERGERS[collection](versions);
+  const updatedAt = getNextTimestamp(
+    local.updatedAt > remote.updatedAt ? local.updatedAt : remote.updatedAt,
+  );
+  return {
+    record: { ...record, updatedAt, deviceId },
+    conflictBullet: conflictBullet && {
+      ...conflictBullet,
+      updatedAt,
+      deviceId,
+    },
+  };
+}
