@@ -1,0 +1,5 @@
+import type { Queryable } from './connection';
+
+export async function checkConnection(database: Queryable): Promise<void> {
+  await database.query('SELECT 1');
+}

@@ -1,0 +1,19 @@
+import { parseSettings } from './settings';
+import { startServer } from './startServer';
+
+async function runServer(): Promise<void> {
+  const server = await startServer(parseSettings(process.env));
+  // The listeners stay registered, because npm forwards a signal that the server also receives.
+  await new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  await server.close();
+}
+
+runServer().catch((error: Error) => {
+  console.error(`Dotleaf server: ${error.message}`);
+  if (error.cause instanceof Error) {
+    console.error(error.cause.message);
+  }
+  process.exitCode = 1;
+});
