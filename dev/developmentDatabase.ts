@@ -38,14 +38,14 @@ export async function connectToDatabase(databaseUrl: string): Promise<Client> {
   return client;
 }
 
-export async function queryDatabase(
+export async function queryDatabase<Row extends QueryResultRow>(
   databaseUrl: string,
   sql: string,
   parameters?: unknown[],
-): Promise<QueryResultRow[]> {
+): Promise<Row[]> {
   const client = await connectToDatabase(databaseUrl);
   try {
-    return (await client.query<QueryResultRow>(sql, parameters)).rows;
+    return (await client.query<Row>(sql, parameters)).rows;
   } finally {
     await client.end();
   }

@@ -1,18 +1,20 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { deleteExpiredTokens } from './database/accountQueries';
 import { deleteExpiredCodes } from './database/codeQueries';
+import type { Database } from './database/connection';
 import {
   deleteExpiredMediaFiles,
   deleteOwnerlessMediaFiles,
 } from './database/mediaQueries';
+import type { MediaStore } from './mediaStore';
 import type { Services } from './services';
 
 const CLEAN_UP_INTERVAL_MS = 60 * 60 * 1000;
 
-async function deleteExpiredData({
-  database,
-  mediaStore,
-}: Services): Promise<void> {
+export async function deleteExpiredData(
+  database: Database,
+  mediaStore: MediaStore,
+): Promise<void> {
   await deleteExpiredCodes(database);
   await deleteExpiredTokens(database);
   await mediaStore.deleteStaleTemporaryFiles();
@@ -31,12 +33,12 @@ async function deleteExpiredData({
 
 /** Runs at once and then hourly. Returns a function that stops the job and awaits a run in progress. */
 export function startCleanUpJob(
-  services: Services,
+  { database, mediaStore }: Services,
   logger: FastifyBaseLogger,
 ): () => Promise<void> {
   async function runCleanUp(): Promise<void> {
     try {
-      await deleteExpiredData(services);
+      await deleteExpiredData(database, mediaStore);
       logger.info('clean-up completed');
     } catch (error) {
       logger.error({ err: error }, 'clean-up failed');

@@ -107,11 +107,16 @@ export function createTransport(handleRequest: RequestHandler) {
           message: 'request refused by an injected fault',
         });
       }
-      return handleRequest(
-        JSON_ROUTES.some(route => route === request.route)
-          ? { ...request, body: parseJsonBody(request) }
-          : request,
-      );
+      const isJsonRoute = JSON_ROUTES.some(route => route === request.route);
+      return handleRequest({
+        method: request.method,
+        path: request.path,
+        headers: request.headers,
+        // A getter, so that the token is checked before the body, as on the real server.
+        get body() {
+          return isJsonRoute ? parseJsonBody(request) : request.body;
+        },
+      });
     } catch (error) {
       return createErrorResponse(error);
     }

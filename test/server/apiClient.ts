@@ -107,6 +107,16 @@ export function createAuthorizedClient(url: string, token: string): ApiClient {
   return createApiClient(url, { authorization: `Bearer ${token}` });
 }
 
+export function createSignedInClient(
+  url: string,
+  email: string,
+  session: VerifyResponse,
+) {
+  return { ...createAuthorizedClient(url, session.token), ...session, email };
+}
+
+export type SignedInClient = ReturnType<typeof createSignedInClient>;
+
 export function createEmail(): string {
   return `${randomUUID()}@example.com`;
 }
@@ -122,11 +132,5 @@ export async function signIn(
   const session: VerifyResponse = getSuccessBody(
     await client.verifyCode(email, server.getLastCode(email)),
   );
-  return {
-    ...createAuthorizedClient(server.url, session.token),
-    ...session,
-    email,
-  };
+  return createSignedInClient(server.url, email, session);
 }
-
-export type SignedInClient = Awaited<ReturnType<typeof signIn>>;

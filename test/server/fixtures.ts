@@ -67,3 +67,7 @@ export function buildJpegBytes(byteCount = 2048): Buffer {
   bytes.set(JPEG_SIGNATURE);
   return bytes;
 }
+
+export function buildIncorrectCode(correctCode: string | undefined): string {
+  return correctCode === '000000' ? '000001' : '000000';
+}

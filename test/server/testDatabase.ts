@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { QueryResultRow } from 'pg';
 import {
   createDatabaseIfMissing,
   getDevelopmentDatabaseUrl,
@@ -23,8 +24,8 @@ export async function createTestDatabase(templateName?: string) {
   return {
     name,
     url,
-    query: (sql: string, parameters?: unknown[]) =>
-      queryDatabase(url, sql, parameters),
+    query: <Row extends QueryResultRow>(sql: string, parameters?: unknown[]) =>
+      queryDatabase<Row>(url, sql, parameters),
     terminateConnections: () =>
       queryDatabase(
         maintenanceUrl,
