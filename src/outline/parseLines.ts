@@ -1,0 +1,78 @@
+import { splitLongText } from './splitLongText';
+import type { OutlineLine } from './types';
+
+export const MAX_PASTED_LINES = 500;
+
+export const LINE_BREAKS = /[\r\n\u2028\u2029]+/;
+
+const LINE = /[^\r\n\u2028\u2029]+/g;
+/** Word writes its second- and third-level markers as `o` and `§` before a tab. */
+const LIST_MARKER = /^(?:(?:[-*+•◦▪–]|\d{1,9}[.)])\s+|[o§·\uf0a7\uf0b7]\t\s*)/;
+const TASK_BOX = /^\[([ xX])\](?:\s+|$)/;
+const STRIKETHROUGH = /^~~((?:(?!~~).)+)~~((?: \[photo\])*)$/;
+/** A NUL, which SQLite and PostgreSQL cannot store, or a surrogate, paired or not. */
+const NUL_OR_SURROGATE = /\0|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+export interface ParsedText {
+  lines: OutlineLine[];
+  /** True when lines after `maxLineCount` were left out. */
+  isTruncated: boolean;
+}
+
+/** Removes NUL characters and unpaired surrogates. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(NUL_OR_SURROGATE, match =>
+    match.length === 2 ? match : '',
+  );
+}
+
+/** Tabs plus half the spaces at the start of `line`, rounded down. */
+export function getIndentLevel(line: string): number {
+  const indent = line.slice(0, line.length - line.trimStart().length);
+  const tabCount = indent.split('\t').length - 1;
+  return tabCount + Math.floor((indent.length - tabCount) / 2);
+}
+
+/** Strips the indent, the list marker and the completion marks of one line. */
+export function parseLineContent(line: string): Omit<OutlineLine, 'depth'> {
+  const content = line.trimStart().replace(LIST_MARKER, '').trimEnd();
+  const taskBox = TASK_BOX.exec(content);
+  if (taskBox) {
+    const text = content.slice(taskBox[0].length);
+    return { text, completed: taskBox[1] !== ' ' };
+  }
+  const text = content.replace(STRIKETHROUGH, '$1$2');
+  return { text, completed: text !== content };
+}
+
+/** Returns a function from each line's indent level to its depth, for lines in order. */
+export function createDepthTracker(): (indentLevel: number) => number {
+  const ancestorLevels: number[] = [];
+  return indentLevel => {
+    while ((ancestorLevels.at(-1) ?? -Infinity) >= indentLevel) {
+      ancestorLevels.pop();
+    }
+    return ancestorLevels.push(indentLevel) - 1;
+  };
+}
+
+/** One line for each non-blank line of `text`. An over-long line continues in the next. */
+export function parseLines(text: string, maxLineCount: number): ParsedText {
+  const lines: OutlineLine[] = [];
+  const getDepth = createDepthTracker();
+  for (const [match] of text.matchAll(LINE)) {
+    const line = removeUnstorableCharacters(match);
+    if (line.trim() === '') {
+      continue;
+    }
+    const depth = getDepth(getIndentLevel(line));
+    const content = parseLineContent(line);
+    for (const part of splitLongText(content.text)) {
+      if (lines.length === maxLineCount) {
+        return { lines, isTruncated: true };
+      }
+      lines.push({ text: part, depth, completed: content.completed });
+    }
+  }
+  return { lines, isTruncated: false };
+}
