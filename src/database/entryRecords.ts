@@ -1,24 +1,34 @@
 import type { RunQuery } from '../platform/services';
-import type { RecordSet } from '../records/types';
-import { selectRecords } from './recordSql';
+import type { Photo, RecordSet } from '../records/types';
+import { selectRecords, selectRecordsById } from './recordSql';
 
-/** One entry with all its bullets and photos, tombstones included. */
+/** The entries with all their bullets and photos, tombstones included, in three queries. */
 export async function selectEntryRecords(
   runQuery: RunQuery,
-  entryId: string,
+  entryIds: string[],
 ): Promise<RecordSet> {
+  const inEntries = 'WHERE bullets.entryId IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(entryIds)];
   return {
-    entries: await selectRecords(runQuery, 'entries', 'WHERE id = ?', [
-      entryId,
-    ]),
-    bullets: await selectRecords(runQuery, 'bullets', 'WHERE entryId = ?', [
-      entryId,
-    ]),
+    entries: await selectRecordsById(runQuery, 'entries', entryIds),
+    bullets: await selectRecords(runQuery, 'bullets', inEntries, parameters),
     photos: await selectRecords(
       runQuery,
       'photos',
-      'JOIN bullets ON bullets.id = photos.bulletId WHERE bullets.entryId = ?',
-      [entryId],
+      `JOIN bullets ON bullets.id = photos.bulletId ${inEntries}`,
+      parameters,
     ),
   };
+}
+
+export function selectBulletPhotos(
+  runQuery: RunQuery,
+  bulletIds: string[],
+): Promise<Photo[]> {
+  return selectRecords(
+    runQuery,
+    'photos',
+    'WHERE bulletId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(bulletIds)],
+  );
 }

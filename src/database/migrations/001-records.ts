@@ -25,7 +25,8 @@ export const CREATE_RECORD_TABLES: string[] = [
     text TEXT NOT NULL,
     completed INTEGER NOT NULL,
     collapsed INTEGER NOT NULL,
-    conflictSourceId TEXT
+    conflictSourceId TEXT,
+    hasText INTEGER AS (NOT deleted AND trim(text) <> '') STORED
   )`,
   `CREATE TABLE photos (${SYNC_COLUMNS},
     bulletId TEXT NOT NULL,
@@ -37,7 +38,9 @@ export const CREATE_RECORD_TABLES: string[] = [
     bytes INTEGER NOT NULL,
     uploadState TEXT NOT NULL
   )`,
-  `CREATE INDEX bulletsByEntry ON bullets (entryId, deleted)`,
+  `CREATE INDEX entriesInHomeOrder
+    ON entries (deleted, pinned, iif(pinned, pinnedAt, updatedAt), id)`,
+  `CREATE INDEX bulletsByEntry ON bullets (entryId, hasText, parentId, sortKey)`,
   `CREATE INDEX photosByBullet ON photos (bulletId)`,
   // One row. ownerId is NULL while the device is signed out.
   `CREATE TABLE device (deviceId TEXT, ownerId TEXT)`,

@@ -1,1 +1,21 @@
-export const CREATE_SEARCH_TABLES: string[] = [];
+export const CREATE_SEARCH_TABLES: string[] = [
+  // One row for each entry: its normalized title and bullets, one to a line, and the
+  // concatenated ids of those lines. A write deletes the row, and a search rebuilds it.
+  `CREATE TABLE searchIndex (
+    entryId TEXT PRIMARY KEY NOT NULL,
+    lines TEXT NOT NULL,
+    fieldIds TEXT NOT NULL
+  )`,
+  `CREATE TRIGGER afterBulletInsert AFTER INSERT ON bullets BEGIN
+    DELETE FROM searchIndex WHERE entryId = new.entryId;
+  END`,
+  `CREATE TRIGGER afterBulletUpdate AFTER UPDATE OF text ON bullets BEGIN
+    DELETE FROM searchIndex WHERE entryId = old.entryId OR entryId = new.entryId;
+  END`,
+  `CREATE TRIGGER afterEntryUpdate AFTER UPDATE OF title ON entries BEGIN
+    DELETE FROM searchIndex WHERE entryId = new.id;
+  END`,
+  `CREATE TRIGGER afterEntryDelete AFTER DELETE ON entries BEGIN
+    DELETE FROM searchIndex WHERE entryId = old.id;
+  END`,
+];
