@@ -1,7 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, RefreshControl } from 'react-native';
 import Config from 'react-native-config';
+import { subscribeToDeepLinks } from './deepLinks';
 import { pickDocument } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { subscribeToForeground } from './foreground';
@@ -34,6 +35,7 @@ export function createNativeServices(): Services {
     copyToClipboard: text => Clipboard.setString(text),
     subscribeToNetwork,
     subscribeToForeground,
+    subscribeToDeepLinks,
     getLocale,
     setNativeTheme: theme =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
@@ -42,5 +44,6 @@ export function createNativeServices(): Services {
     openUrl: url => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),
     HardwareInputView,
+    RefreshControl,
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { RefreshControlProps, StyleProp, ViewStyle } from 'react-native';
+import type { Direction } from '../utils/textDirection';
 
 export type Unsubscribe = () => void;
 
@@ -103,8 +104,6 @@ export interface SharedFile {
   mimeType: string;
 }
 
-export type Direction = 'ltr' | 'rtl';
-
 export interface DeviceLocale {
   /** A BCP 47 tag such as `ar-EG`. */
   languageTag: string;
@@ -161,7 +160,7 @@ export interface Services {
   decodeImage: (uri: string) => Promise<DecodedImage>;
   /** Resolves to null when the user cancels. */
   pickDocument: () => Promise<PickedDocument | null>;
-  /** Resolves when the share sheet closes, also when the user cancels. */
+  /** Also resolves when the user cancels. The receiving app may read the files later. */
   shareFiles: (files: SharedFile[]) => Promise<void>;
   copyToClipboard: (text: string) => void;
   /** Calls `listener` with the current state soon after subscribing, and on each change. */
@@ -170,6 +169,8 @@ export interface Services {
   subscribeToForeground: (
     listener: (isForeground: boolean) => void,
   ) => Unsubscribe;
+  /** Calls `listener` with the URL that launched the app, if any, and with each later one. */
+  subscribeToDeepLinks: (listener: (url: string) => void) => Unsubscribe;
   getLocale: () => DeviceLocale;
   /** Makes native views, such as the keyboard and system sheets, follow the theme. */
   setNativeTheme: (theme: ThemePreference) => void;
@@ -178,4 +179,6 @@ export interface Services {
   openUrl: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
   HardwareInputView: ComponentType<HardwareInputViewProps>;
+  /** Detects a pull down on a list. */
+  RefreshControl: ComponentType<RefreshControlProps>;
 }

@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DirectionView from './src/components/controls/DirectionView';
+import { useAsyncResource } from './src/components/useAsyncResource';
+import { createI18n } from './src/i18n/createI18n';
+import AppContent from './src/navigation/AppContent';
+import type { Services } from './src/platform/services';
+import ErrorScreen from './src/screens/ErrorScreen';
+import { loadAppStores } from './src/stores/appStores';
+
+export default function App({
+  services,
+}: {
+  services: Services;
+}): ReactElement {
+  const { languageTag, direction } = services.getLocale();
+  const [i18n] = useState(() => createI18n(languageTag));
+  const [stores, retryLoading] = useAsyncResource(
+    useCallback(() => loadAppStores(services, i18n.t), [services, i18n]),
+  );
+
+  useEffect(() => {
+    if (stores.status !== 'loading') {
+      services.hideLaunchScreen();
+    }
+  }, [services, stores.status]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <DirectionView direction={direction} style={styles.root}>
+              {stores.status === 'failed' && (
+                <ErrorScreen
+                  error={stores.error}
+                  resetErrorBoundary={retryLoading}
+                />
+              )}
+              {stores.status === 'loaded' && (
+                <ErrorBoundary FallbackComponent={ErrorScreen}>
+                  <AppContent stores={stores.value} />
+                </ErrorBoundary>
+              )}
+            </DirectionView>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,3 @@
+export default function SignedOutBanner(): null {
+  return null;
+}

@@ -1,0 +1,80 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import type { Palette } from '../../theme/tokens';
+import { useStyles } from '../../theme/usePalette';
+import DirectionView from '../controls/DirectionView';
+import DialogCard from './DialogCard';
+import MenuSheet from './MenuSheet';
+import {
+  OverlayContext,
+  type Dialog,
+  type Menu,
+  type OverlayAction,
+  type Overlays,
+} from './overlayContext';
+
+/** Menus and dialogs share one modal, because iOS cannot present one while it dismisses another. */
+export default function OverlayProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const [overlay, setOverlay] = useState<Menu | Dialog | null>(null);
+  const overlays = useMemo<Overlays>(() => {
+    const showOverlay = (nextOverlay: Menu | Dialog): void => {
+      Keyboard.dismiss();
+      setOverlay(nextOverlay);
+    };
+    return { showMenu: showOverlay, showDialog: showOverlay };
+  }, []);
+
+  const handleClose = (): void => setOverlay(null);
+  const handleAction = (action: OverlayAction): void => {
+    handleClose();
+    action.onPress?.();
+  };
+
+  return (
+    <OverlayContext value={overlays}>
+      {children}
+      {overlay && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          supportedOrientations={[
+            'portrait',
+            'portrait-upside-down',
+            'landscape',
+          ]}
+          onRequestClose={handleClose}
+        >
+          <DirectionView
+            style={styles.backdrop}
+            onAccessibilityEscape={handleClose}
+          >
+            <Pressable
+              role="button"
+              aria-label={t('common.dismiss')}
+              onPress={handleClose}
+              style={StyleSheet.absoluteFill}
+            />
+            {'items' in overlay ? (
+              <MenuSheet menu={overlay} onAction={handleAction} />
+            ) : (
+              <DialogCard dialog={overlay} onAction={handleAction} />
+            )}
+          </DirectionView>
+        </Modal>
+      )}
+    </OverlayContext>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: palette.backdrop },
+  });

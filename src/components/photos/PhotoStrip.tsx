@@ -1,0 +1,3 @@
+export default function PhotoStrip(_props: { bulletId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function RecentlyDeletedScreen(): null {
+  return null;
+}

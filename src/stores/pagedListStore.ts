@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PageRange } from '../database/entrySummaries';
+import { createSerialQueue } from '../utils/createSerialQueue';
+
+export const PAGE_SIZE = 30;
+
+export interface PagedListState<Item> {
+  items: Item[];
+  status: 'loading' | 'loaded' | 'failed';
+  hasMore: boolean;
+  /** Reads the loaded range again. Calls that arrive during a read share the next one. */
+  reloadItems: () => Promise<void>;
+  loadNextPage: () => Promise<void>;
+}
+
+export type PagedListStore<Item> = StoreApi<PagedListState<Item>>;
+
+export function createPagedListStore<Item>(
+  readPage: (range: PageRange) => Promise<Item[]>,
+): PagedListStore<Item> {
+  const enqueueTask = createSerialQueue();
+  let queuedReload: Promise<void> | null = null;
+
+  return createStore<PagedListState<Item>>((set, get) => {
+    async function appendPage(items: Item[], limit: number): Promise<void> {
+      try {
+        const page = await readPage({ offset: items.length, limit });
+        const hasMore = page.length === limit;
+        set({ items: [...items, ...page], hasMore, status: 'loaded' });
+      } catch {
+        set({ items: [], hasMore: false, status: 'failed' });
+      }
+    }
+
+    return {
+      items: [],
+      status: 'loading',
+      hasMore: false,
+      reloadItems: () =>
+        (queuedReload ??= enqueueTask(() => {
+          queuedReload = null;
+          const pageCount = Math.ceil(get().items.length / PAGE_SIZE) || 1;
+          return appendPage([], pageCount * PAGE_SIZE);
+        })),
+      loadNextPage: () =>
+        enqueueTask(async () => {
+          if (get().hasMore) {
+            await appendPage(get().items, PAGE_SIZE);
+          }
+        }),
+    };
+  });
+}
