@@ -6,6 +6,7 @@ import {
   listPackageSizes,
   type SourceMap,
 } from './bundleContents';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli';
 import { reportErrors } from './reportErrors';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
@@ -48,9 +49,9 @@ function checkBundle(platform: string, bundlePath: string): void {
 }
 
 execFileSync(
-  'npx',
+  process.execPath,
   [
-    'expo',
+    EXPO_CLI_PATH,
     'export',
     '--platform=ios',
     '--platform=android',
@@ -59,12 +60,7 @@ execFileSync(
   ],
   {
     stdio: 'inherit',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
+    env: EXPO_ENVIRONMENT,
   },
 );
 

@@ -7,5 +7,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Components/TextInput/TextInput', () =>
+  jest.requireActual('./screen/FakeTextInput'),
+);
 
 setUpTests();
