@@ -3,7 +3,7 @@ import { startServer } from './startServer';
 
 async function runServer(): Promise<void> {
   const server = await startServer(parseSettings(process.env));
-  // The listeners stay registered, because npm forwards a signal that the server also receives.
+  // The listeners stay registered, so that a repeated signal does not interrupt the shutdown.
   await new Promise(resolve => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
