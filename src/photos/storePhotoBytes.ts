@@ -1,16 +1,32 @@
 import type { Services } from '../platform/services';
-import { getLocalUri, PHOTO_DIRECTORY, resolveLocalUri } from './photoFiles';
+import { installPhotoFiles, writeToPhotoDirectory } from './installPhotoFiles';
+import {
+  deleteUnusedFiles,
+  getLocalUri,
+  getPartialUri,
+  resolveLocalUri,
+} from './photoFiles';
 
-/** Stores a downloaded or restored JPEG and its thumbnail, and returns its `localUri`. */
-export async function storePhotoBytes(
-  { fileSystem }: Services,
+/**
+ * Stores a downloaded or restored JPEG and its thumbnail, and returns its `localUri`.
+ * Clean-up skips the files until a record with that `localUri` is written or the app restarts.
+ * Rejects with `UnreadableImageError` when `bytes` cannot be decoded.
+ */
+export function storePhotoBytes(
+  services: Services,
   photoId: string,
   bytes: Uint8Array,
 ): Promise<string> {
+  const { fileSystem } = services;
   const localUri = getLocalUri(photoId);
-  await fileSystem.createDirectory(
-    resolveLocalUri(fileSystem, PHOTO_DIRECTORY),
-  );
-  await fileSystem.writeBytes(resolveLocalUri(fileSystem, localUri), bytes);
-  return localUri;
+  const partialPath = resolveLocalUri(fileSystem, getPartialUri(localUri));
+  return writeToPhotoDirectory(fileSystem, async () => {
+    try {
+      await fileSystem.writeBytes(partialPath, bytes);
+      await installPhotoFiles(services, partialPath, localUri);
+      return localUri;
+    } finally {
+      await deleteUnusedFiles(fileSystem, [partialPath]);
+    }
+  });
 }

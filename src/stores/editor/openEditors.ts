@@ -8,6 +8,7 @@ import { expandAncestors } from '../../outline/stateCommands';
 import { isEntryEmpty } from '../../outline/traversal';
 import type { Edit, Outline } from '../../outline/types';
 import { isFieldVisible } from '../../outline/visibleRows';
+import type { OpenOutlines } from '../../photos/startFileCleanUp';
 import {
   createBulletTombstone,
   createEntry,
@@ -28,12 +29,19 @@ export interface Editor extends EditorSession {
   close: () => void;
 }
 
-export interface OpenEditors {
+export interface OpenEditors extends OpenOutlines {
   /** Saves an entry with one empty bullet, and puts the caret in its title. */
   openNewEntry: (entryId: string) => Editor;
   /** Reveals `bulletId` when it is given. Null for an unknown or deleted entry. */
   openEntry: (entryId: string, bulletId?: string) => Promise<Editor | null>;
   findEditor: (entryId: string) => Editor | undefined;
+  /** Defers closing the entry's editors, and so discarding it, until the returned function is called. */
+  retainEntry: (entryId: string) => () => void;
+}
+
+interface Retention {
+  retainCount: number;
+  deferredEditors: Editor[];
 }
 
 function buildDiscardChanges({ entry, nodesById }: Outline): ChangeSet {
@@ -52,6 +60,8 @@ export function createOpenEditors(
 ): OpenEditors {
   const { database, services } = dependencies;
   const editorsByEntryId = new Map<string, Editor>();
+  const retentionsByEntryId = new Map<string, Retention>();
+  const closeListeners = new Set<(outline: Outline) => void>();
 
   function saveWithoutUndo(outline: Outline, edit: Edit | null): void {
     if (edit) {
@@ -89,6 +99,11 @@ export function createOpenEditors(
       inputs,
       typing: createTypingActions(session, inputs, dependencies),
       close: () => {
+        const retention = retentionsByEntryId.get(entryId);
+        if (retention) {
+          retention.deferredEditors.push(editor);
+          return;
+        }
         unsubscribe();
         // The entry can be opened again before its previous screen has unmounted.
         if (editorsByEntryId.get(entryId) !== editor) {
@@ -98,6 +113,7 @@ export function createOpenEditors(
         if (isDiscardable && isEntryEmpty(outline)) {
           database.saveChanges(buildDiscardChanges(outline));
         }
+        closeListeners.forEach(listener => listener(outline));
       },
     };
     editorsByEntryId.set(entryId, editor);
@@ -111,6 +127,22 @@ export function createOpenEditors(
       editor.setView({ hidesCompleted: false });
     }
     editor.store.setState({ highlightedBulletId: bulletId });
+  }
+
+  function retainEntry(entryId: string): () => void {
+    const retention = retentionsByEntryId.get(entryId) ?? {
+      retainCount: 0,
+      deferredEditors: [],
+    };
+    retentionsByEntryId.set(entryId, retention);
+    retention.retainCount += 1;
+    return () => {
+      retention.retainCount -= 1;
+      if (retention.retainCount === 0) {
+        retentionsByEntryId.delete(entryId);
+        retention.deferredEditors.forEach(editor => editor.close());
+      }
+    };
   }
 
   return {
@@ -138,5 +170,12 @@ export function createOpenEditors(
         return editor;
       }),
     findEditor: entryId => editorsByEntryId.get(entryId),
+    retainEntry,
+    listOpenOutlines: () =>
+      Array.from(editorsByEntryId.values(), ({ outline }) => outline),
+    subscribeToClose: listener => {
+      closeListeners.add(listener);
+      return () => closeListeners.delete(listener);
+    },
   };
 }

@@ -1,0 +1,28 @@
+import { getPhotos } from '../outline/traversal';
+import type { Edit, Outline } from '../outline/types';
+import { UNSAVED_TIMESTAMP } from '../records/timestamps';
+import type { Photo } from '../records/types';
+import type { PhotoFile } from './importPickedFile';
+
+export function appendPhoto(
+  outline: Outline,
+  bulletId: string,
+  file: PhotoFile,
+): Edit {
+  const photo: Photo = {
+    ...file,
+    bulletId,
+    order: (getPhotos(outline, bulletId).at(-1)?.order ?? -1) + 1,
+    remoteKey: null,
+    uploadState: 'none',
+    updatedAt: UNSAVED_TIMESTAMP,
+    deleted: false,
+    purged: false,
+    deviceId: null,
+  };
+  return { photos: [photo] };
+}
+
+export function deletePhoto(photoId: string): Edit {
+  return { photos: [{ id: photoId, deleted: true }] };
+}
