@@ -1,11 +1,10 @@
 import { use, useLayoutEffect, useRef, type ReactElement } from 'react';
 import {
   Platform,
+  TextInput,
   type TextInputChangeEvent,
   type TextInputProps,
 } from 'react-native';
-// On Android, React Native's own input would keep touches from the row's gestures.
-import { TextInput } from 'react-native-gesture-handler';
 import type { TextRange } from '../../outline/textReplacement';
 import { getFieldText } from '../../outline/traversal';
 import { DirectionContext } from '../appContext';

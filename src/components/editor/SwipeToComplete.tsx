@@ -19,7 +19,6 @@ const ACTIVATION_DISTANCE = 16;
 const COMPLETION_DISTANCE = 56;
 const MAX_DISTANCE = 88;
 const MAX_VERTICAL_DISTANCE = 12;
-const TEXT_SELECTION_DELAY_MS = 400;
 
 interface SwipeToCompleteProps {
   bulletId: string;
@@ -36,8 +35,6 @@ export default function SwipeToComplete({
   const editor = useEditor();
   const { services } = useAppStores();
   const distance = useSharedValue(0);
-  const touchStartTime = useSharedValue(0);
-  const isSwipe = useSharedValue(false);
 
   const gesture = useMemo(() => {
     const handleSwipe = (): void => {
@@ -49,27 +46,16 @@ export default function SwipeToComplete({
       .activeOffsetX(-ACTIVATION_DISTANCE)
       .failOffsetX(ACTIVATION_DISTANCE)
       .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
-      .onBegin(() => touchStartTime.set(Date.now()))
-      .onStart(() => {
-        // A finger that rested first is selecting text.
-        isSwipe.set(
-          Date.now() - touchStartTime.get() < TEXT_SELECTION_DELAY_MS,
-        );
-      })
       .onUpdate(({ translationX }) => {
-        distance.set(isSwipe.get() ? clamp(-translationX, 0, MAX_DISTANCE) : 0);
+        distance.set(clamp(-translationX, 0, MAX_DISTANCE));
       })
       .onEnd(({ translationX }, isReleased) => {
-        if (
-          isReleased &&
-          isSwipe.get() &&
-          -translationX >= COMPLETION_DISTANCE
-        ) {
+        if (isReleased && -translationX >= COMPLETION_DISTANCE) {
           scheduleOnRN(handleSwipe);
         }
         distance.set(withTiming(0, { duration: 160 }));
       });
-  }, [editor, services, bulletId, distance, touchStartTime, isSwipe]);
+  }, [editor, services, bulletId, distance]);
 
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -distance.get() }],
