@@ -47,32 +47,62 @@ const BOOLEAN_FIELDS = new Set([
   'collapsed',
 ]);
 
+/** These describe one device's copy of a photo's file, and are never pushed. */
+const DEVICE_FIELDS = new Set(['localUri', 'uploadState']);
+
+function buildJsonMembers(collection: Collection, fields: string[]): string {
+  return fields
+    .map(field => {
+      const column = `${collection}."${field}"`;
+      return BOOLEAN_FIELDS.has(field)
+        ? `'${field}', json(iif(${column}, 'true', 'false'))`
+        : `'${field}', ${column}`;
+    })
+    .join(', ');
+}
+
 /** An SQL expression for the JSON record of the current row of `collection`. */
 export function buildRecordExpression(collection: Collection): string {
-  const members = RECORD_FIELDS[collection].map(field => {
-    const column = `${collection}."${field}"`;
-    return BOOLEAN_FIELDS.has(field)
-      ? `'${field}', json(iif(${column}, 'true', 'false'))`
-      : `'${field}', ${column}`;
-  });
-  return `json_object(${members.join(', ')})`;
+  return `json_object(${buildJsonMembers(collection, RECORD_FIELDS[collection])})`;
+}
+
+/** Like `buildRecordExpression`, for the record as a push sends it. */
+export function buildPushedRecordExpression(collection: Collection): string {
+  const fields = RECORD_FIELDS[collection].filter(
+    field => !DEVICE_FIELDS.has(field),
+  );
+  return `json_object(${buildJsonMembers(collection, fields)},
+    'baseUpdatedAt', baseRecord ->> '$.updatedAt')`;
+}
+
+/** The parsed value of the JSON `expression` for each row of `source`, the SQL after `FROM`. */
+export async function selectJsonValues<Value>(
+  runQuery: RunQuery,
+  expression: string,
+  source: string,
+  parameters?: SqlValue[],
+): Promise<Value[]> {
+  const [row] = await runQuery<{ items: string | null }>(
+    `SELECT group_concat(item) AS items
+     FROM (SELECT ${expression} AS item FROM ${source})`,
+    parameters,
+  );
+  return JSON.parse(`[${row?.items ?? ''}]`) as Value[];
 }
 
 /** `clauses` is the SQL after `FROM collection`. Values belong in `parameters`. */
-export async function selectRecords<Name extends Collection>(
+export function selectRecords<Name extends Collection>(
   runQuery: RunQuery,
   collection: Name,
   clauses: string,
   parameters?: SqlValue[],
 ): Promise<RecordTypes[Name][]> {
-  const [row] = await runQuery<{ records: string | null }>(
-    `SELECT group_concat(record) AS records FROM (
-       SELECT ${buildRecordExpression(collection)} AS record
-       FROM ${collection} ${clauses}
-     )`,
+  return selectJsonValues(
+    runQuery,
+    buildRecordExpression(collection),
+    `${collection} ${clauses}`,
     parameters,
   );
-  return JSON.parse(`[${row?.records ?? ''}]`) as RecordTypes[Name][];
 }
 
 export function selectRecordsById<Name extends Collection>(

@@ -25,24 +25,34 @@ export interface MergeResult<Item> {
 /** Sorts before the keys that 15 million insertions at the top of a list generate. */
 const LOSING_TITLE_SORT_KEY = 'V00000';
 
+function hasChanged<Item extends AnyRecord>(
+  version: Item,
+  base: Item | null,
+  fields: (keyof Item)[],
+): boolean {
+  return base === null || fields.some(field => version[field] !== base[field]);
+}
+
 /** The side that changed any of `fields`, or the later one when both did. A tie goes to `remote`. */
 function selectVersion<Item extends AnyRecord>(
   { base, local, remote }: Versions<Item>,
   ...fields: (keyof Item)[]
 ): Item {
-  const isChanged = (version: Item): boolean =>
-    base === null || fields.some(field => version[field] !== base[field]);
-
-  if (isChanged(local) && isChanged(remote)) {
-    return local.updatedAt > remote.updatedAt ? local : remote;
+  if (!hasChanged(local, base, fields)) {
+    return remote;
   }
-  return isChanged(local) ? local : remote;
+  const isLocalLater = local.updatedAt > remote.updatedAt;
+  return isLocalLater || !hasChanged(remote, base, fields) ? local : remote;
 }
 
-/** An edit beats a delete, so every side that wrote must have deleted the record. */
-function mergeDeleted({ base, local, remote }: Versions<AnyRecord>): boolean {
-  const isRemoteUnchanged = remote.updatedAt === base?.updatedAt;
-  return local.deleted && (remote.deleted || isRemoteUnchanged);
+/** An edit beats a delete. The remote side has edited if it changed any of `editFields`. */
+function mergeDeleted<Item extends AnyRecord>(
+  { base, local, remote }: Versions<Item>,
+  ...editFields: (keyof Item)[]
+): boolean {
+  return (
+    local.deleted && (remote.deleted || !hasChanged(remote, base, editFields))
+  );
 }
 
 function mergeText<Field extends 'text' | 'title'>(
@@ -67,7 +77,7 @@ function mergeEntry(versions: Versions<Entry>): MergeResult<Entry> {
   const record: Entry = {
     ...selectVersion(versions, 'pinned', 'pinnedAt'),
     title: winningText,
-    deleted: mergeDeleted(versions),
+    deleted: mergeDeleted(versions, 'updatedAt'),
   };
   const position = {
     entryId: record.id,
@@ -89,7 +99,7 @@ function mergeBullet(versions: Versions<Bullet>): MergeResult<Bullet> {
     collapsed: selectVersion(versions, 'collapsed').collapsed,
     conflictSourceId: selectVersion(versions, 'conflictSourceId')
       .conflictSourceId,
-    deleted: mergeDeleted(versions),
+    deleted: mergeDeleted(versions, 'updatedAt'),
   };
   return {
     record,
@@ -103,7 +113,8 @@ function mergePhoto(versions: Versions<Photo>): MergeResult<Photo> {
     remoteKey: selectVersion(versions, 'remoteKey').remoteKey,
     localUri: selectVersion(versions, 'localUri').localUri,
     uploadState: selectVersion(versions, 'uploadState').uploadState,
-    deleted: mergeDeleted(versions),
+    // A finished upload also writes the photo, but is not an edit.
+    deleted: mergeDeleted(versions, 'bulletId', 'order', 'deleted'),
   };
   return { record, conflictBullet: null };
 }

@@ -1,0 +1,103 @@
+import { COLLECTIONS } from '../../protocol/records';
+import type { RunQuery, SqlStatement } from '../platform/services';
+import { ENTRY_HAS_CONTENT } from './entrySummaries';
+import type { Transaction } from './localDatabase';
+import {
+  buildQueuedUploadsWrite,
+  selectPhotosWithFiles,
+} from './photoTransfers';
+import { buildEpochStatement } from './syncCursors';
+
+interface AccountLink {
+  /** Null while the device is signed out. */
+  ownerId: string | null;
+  /** The account that the device last signed in to. */
+  linkedUserId: string | null;
+}
+
+export async function selectAccountLink(
+  runQuery: RunQuery,
+): Promise<AccountLink> {
+  const [link] = await runQuery<AccountLink>(
+    'SELECT ownerId, linkedUserId FROM device',
+  );
+  return link!;
+}
+
+/** The number of entries that Home lists. */
+export async function selectEntryCount(runQuery: RunQuery): Promise<number> {
+  const [row] = await runQuery<{ entryCount: number }>(
+    `SELECT count(*) AS entryCount FROM entries WHERE deleted = 0 AND ${ENTRY_HAS_CONTENT}`,
+  );
+  return row!.entryCount;
+}
+
+export function buildOwnerStatements(ownerId: string | null): SqlStatement[] {
+  return ['device', 'entries'].map(table => ({
+    sql: `UPDATE ${table} SET ownerId = ?`,
+    parameters: [ownerId],
+  }));
+}
+
+/** Discards what the device knows of the server, so that it pulls, pushes and uploads everything. */
+export async function prepareSyncReset(
+  runQuery: RunQuery,
+): Promise<Transaction> {
+  const { statements, records } = buildQueuedUploadsWrite(
+    await selectPhotosWithFiles(runQuery),
+  );
+  return {
+    statements: [
+      ...statements,
+      ...COLLECTIONS.map(collection => ({
+        sql: `UPDATE ${collection} SET syncState = 'pending', baseRecord = NULL, syncedAt = NULL`,
+      })),
+      { sql: 'DELETE FROM syncCursors' },
+      buildEpochStatement(null),
+    ],
+    records,
+  };
+}
+
+/** Gives the records to `userId`. The previously linked account resumes where it stopped. */
+export async function prepareAccountLink(
+  runQuery: RunQuery,
+  userId: string,
+): Promise<Transaction> {
+  const { linkedUserId } = await selectAccountLink(runQuery);
+  const isAnotherAccount = linkedUserId !== null && linkedUserId !== userId;
+  const reset = isAnotherAccount ? await prepareSyncReset(runQuery) : null;
+  return {
+    statements: [
+      ...(reset?.statements ?? []),
+      ...buildOwnerStatements(userId),
+      { sql: 'UPDATE device SET linkedUserId = ?', parameters: [userId] },
+    ],
+    records: reset?.records,
+  };
+}
+
+/** Returns the database to its state at installation. */
+export function buildDataRemoval(): Transaction {
+  const tables = [
+    'searchIndex',
+    'entryPreferences',
+    'syncCursors',
+    'device',
+    ...COLLECTIONS,
+  ];
+  return {
+    statements: [
+      ...tables.map(table => ({ sql: `DELETE FROM ${table}` })),
+      { sql: 'INSERT INTO device DEFAULT VALUES' },
+    ],
+    // No record has a new version, but the subscribed lists must reload.
+    records: {},
+  };
+}
+
+/** Deleted rows stay readable in free pages and in the write-ahead log until this runs. */
+export async function compactDatabase(runQuery: RunQuery): Promise<void> {
+  await runQuery('VACUUM');
+  await runQuery('PRAGMA wal_checkpoint(TRUNCATE)');
+}
