@@ -1,0 +1,179 @@
+import * as z from 'zod/mini';
+import {
+  bulletSchema,
+  COLLECTIONS,
+  entrySchema,
+  photoSchema,
+} from '../../protocol/records';
+import { listSubtrees } from '../outline/traversal';
+import type { BulletNode, Outline } from '../outline/types';
+import type { Collection, Entry, Photo } from '../records/types';
+import { convertToFieldText } from './entryLines';
+import { ImportError } from './importError';
+import type { EntryRecords } from './types';
+
+const FORMAT_NAME = 'dotleaf';
+export const FORMAT_VERSION = 1;
+
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.int().check(z.positive()),
+});
+
+const recordsSchema = z.object({
+  entries: z.array(entrySchema),
+  bullets: z.array(bulletSchema),
+  photos: z.array(z.omit(photoSchema, { remoteKey: true })),
+});
+
+/** Has no field that belongs to one device or one account. */
+type ExportedRecord<Name extends Collection> = z.input<
+  typeof recordsSchema
+>[Name][number];
+
+/** The records of one batch of entries: for each collection, its JSON array without the brackets. */
+export type JsonFragment = Record<Collection, string>;
+
+function convertEntry(entry: Entry): ExportedRecord<'entries'> {
+  const { id, title, pinned, pinnedAt, createdAt, updatedAt } = entry;
+  return { id, title, pinned, pinnedAt, createdAt, updatedAt, deleted: false };
+}
+
+/** The bullet as shown, so that no record refers to a deleted one. */
+function convertBullet({
+  bullet,
+  parent,
+}: BulletNode): ExportedRecord<'bullets'> {
+  return {
+    id: bullet.id,
+    entryId: bullet.entryId,
+    parentId: parent?.bullet.id ?? null,
+    sortKey: bullet.sortKey,
+    text: bullet.text,
+    completed: bullet.completed,
+    collapsed: bullet.collapsed,
+    conflictSourceId: bullet.conflictSourceId ?? undefined,
+    updatedAt: bullet.updatedAt,
+    deleted: false,
+  };
+}
+
+function convertPhoto(photo: Photo): ExportedRecord<'photos'> {
+  const { id, bulletId, order, width, height, bytes, updatedAt } = photo;
+  return {
+    id,
+    bulletId,
+    order,
+    width,
+    height,
+    bytes,
+    updatedAt,
+    deleted: false,
+  };
+}
+
+function joinRecords(records: object[]): string {
+  return records.map(record => JSON.stringify(record)).join(',\n');
+}
+
+export function listOutlinePhotos(outline: Outline): Photo[] {
+  return [...outline.photosByBulletId.values()].flat();
+}
+
+export function formatJsonFragment(outlines: Outline[]): JsonFragment {
+  const nodes = outlines.flatMap(({ rootNodes }) => listSubtrees(rootNodes));
+  return {
+    entries: joinRecords(outlines.map(({ entry }) => convertEntry(entry))),
+    bullets: joinRecords(nodes.map(convertBullet)),
+    photos: joinRecords(outlines.flatMap(listOutlinePhotos).map(convertPhoto)),
+  };
+}
+
+/** The parts of the file, in order. Each record is on its own line. */
+export function listJsonParts(
+  fragments: JsonFragment[],
+  exportedAt: string,
+): string[] {
+  return [
+    `{"format":"${FORMAT_NAME}","version":${FORMAT_VERSION},"exportedAt":"${exportedAt}"`,
+    ...COLLECTIONS.flatMap(collection => [
+      `,\n"${collection}":[\n`,
+      ...fragments
+        .map(fragment => fragment[collection])
+        .filter(Boolean)
+        .map((records, index) => (index === 0 ? records : `,\n${records}`)),
+      '\n]',
+    ]),
+    '}\n',
+  ];
+}
+
+function parseRecords(text: string): z.output<typeof recordsSchema> {
+  let content: unknown;
+  try {
+    content = JSON.parse(text);
+  } catch {
+    throw new ImportError('invalidJson');
+  }
+  const header = headerSchema.safeParse(content);
+  if (!header.success) {
+    throw new ImportError('foreignJson');
+  }
+  if (header.data.version > FORMAT_VERSION) {
+    throw new ImportError('newerVersion');
+  }
+  const records = recordsSchema.safeParse(content);
+  if (!records.success) {
+    const path = records.error.issues[0]?.path.join('.');
+    throw new ImportError('invalidRecord', path);
+  }
+  return records.data;
+}
+
+/** An export has no tombstones. One in an edited file is ignored, so an import never deletes. */
+function isLive(record: Pick<Entry, 'deleted' | 'purged'>): boolean {
+  return !record.deleted && !record.purged;
+}
+
+/** Refuses a repeated id, and a bullet or photo whose owner is not in the file. */
+export function parseJsonExport(text: string): EntryRecords[] {
+  const { entries, bullets, photos } = parseRecords(text);
+  const groupsByEntryId = new Map<string, EntryRecords>();
+  const groupsByBulletId = new Map<string, EntryRecords>();
+  const photoIds = new Set<string>();
+
+  entries.forEach((entry, index) => {
+    if (groupsByEntryId.has(entry.id)) {
+      throw new ImportError('invalidRecord', `entries.${index}`);
+    }
+    entry.title = convertToFieldText(entry.title);
+    groupsByEntryId.set(entry.id, { entry, bullets: [], photos: [] });
+  });
+  bullets.forEach((bullet, index) => {
+    const group = groupsByEntryId.get(bullet.entryId);
+    if (!group || groupsByBulletId.has(bullet.id)) {
+      throw new ImportError('invalidRecord', `bullets.${index}`);
+    }
+    groupsByBulletId.set(bullet.id, group);
+    bullet.text = convertToFieldText(bullet.text);
+    if (isLive(bullet)) {
+      group.bullets.push(bullet);
+    }
+  });
+  photos.forEach((photo, index) => {
+    const group = groupsByBulletId.get(photo.bulletId);
+    if (!group || photoIds.has(photo.id)) {
+      throw new ImportError('invalidRecord', `photos.${index}`);
+    }
+    photoIds.add(photo.id);
+    if (isLive(photo)) {
+      group.photos.push({
+        ...photo,
+        localUri: null,
+        remoteKey: null,
+        uploadState: 'none',
+      });
+    }
+  });
+  return [...groupsByEntryId.values()].filter(({ entry }) => isLive(entry));
+}
