@@ -48,7 +48,7 @@ function deleteEmptyBullet(outline: Outline, node: BulletNode): Edit | null {
   }
   const isOnlyRow =
     !findNodeAbove(outline, node) && !findNodeBelow(outline, node);
-  if (isOnlyRow) {
+  if (isOnlyRow && node.children.length === 0) {
     return { caret };
   }
   const position = getPositionAfter(outline, node);
@@ -80,9 +80,10 @@ function joinWithRowAbove(outline: Outline, node: BulletNode): Edit | null {
       ? getPositionAfter(outline, node)
       : getLastPosition(outline, target);
   const firstOrder = (targetPhotos.at(-1)?.order ?? -1) + 1;
+  const { completed } = (isBulletEmpty(outline, target) ? node : target).bullet;
   return {
     bullets: [
-      { id: targetId, text },
+      { id: targetId, text, completed, conflictSourceId: null },
       ...deleteAndMoveChildren(outline, node, childPosition),
     ],
     photos: photos.map(({ id }, index) => ({

@@ -1,4 +1,4 @@
-const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>"“”«»。、，）]+/i;
+const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>"“”«»。、，）\u200e\u200f]+/i;
 const SENTENCE_PUNCTUATION = ".,;:!?'’*]،؟";
 
 function countCharacter(text: string, character: string): number {

@@ -3,13 +3,15 @@ import type { OutlineLine } from './types';
 
 export const MAX_PASTED_LINES = 500;
 
-export const LINE_BREAKS = /[\r\n\u2028\u2029]+/;
+/** A line break together with the blank lines after it. */
+export const LINE_BREAKS = /[\r\n\u2028\u2029](?:\s*[\r\n\u2028\u2029])?/;
 
 const LINE = /[^\r\n\u2028\u2029]+/g;
 /** Word writes its second- and third-level markers as `o` and `§` before a tab. */
-const LIST_MARKER = /^(?:(?:[-*+•◦▪–]|\d{1,9}[.)])\s+|[o§·\uf0a7\uf0b7]\t\s*)/;
+const LIST_MARKER =
+  /^(?:(?:[-*+•◦▪–⁃●○■]|\d{1,9}[.)])\s+|[o§·\uf0a7\uf0b7]\t\s*)/;
 const TASK_BOX = /^\[([ xX])\](?:\s+|$)/;
-const STRIKETHROUGH = /^~~((?:(?!~~).)+)~~((?: \[photo\])*)$/;
+const STRIKETHROUGH = /^~~(.+)~~((?: \[photo\])*)$/;
 /** A NUL, which SQLite and PostgreSQL cannot store, or a surrogate, paired or not. */
 const NUL_OR_SURROGATE = /\0|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
@@ -41,8 +43,10 @@ export function parseLineContent(line: string): Omit<OutlineLine, 'depth'> {
     const text = content.slice(taskBox[0].length);
     return { text, completed: taskBox[1] !== ' ' };
   }
-  const text = content.replace(STRIKETHROUGH, '$1$2');
-  return { text, completed: text !== content };
+  const [, struckText, photoMarks = ''] = STRIKETHROUGH.exec(content) ?? [];
+  return struckText && !struckText.includes('~~')
+    ? { text: struckText + photoMarks, completed: true }
+    : { text: content, completed: false };
 }
 
 /** Returns a function from each line's indent level to its depth, for lines in order. */
