@@ -133,3 +133,11 @@ export function loadTestStores({ services }: TestDevice) {
     createI18n(services.getLocale().languageTag).t,
   );
 }
+
+/** Makes every write on `device` fail. Returns the function that ends the fault. */
+export function failWrites({ connection }: TestDevice) {
+  const { executeBatch } = connection;
+  connection.executeBatch = () =>
+    Promise.reject(new Error('database or disk is full'));
+  return () => void (connection.executeBatch = executeBatch);
+}

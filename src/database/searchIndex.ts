@@ -1,14 +1,13 @@
-import { createOutlines } from '../outline/createOutlines';
-import { listSubtrees } from '../outline/traversal';
-import type { Outline } from '../outline/types';
 import type { RunQuery, SqlStatement } from '../platform/services';
-import { normalizeText } from '../search/normalizeText';
+import { normalizeLines } from '../search/normalizeText';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
-import { selectEntryRecords } from './entryRecords';
 import { selectEntrySummaries, type EntrySummary } from './entrySummaries';
 import type { LocalDatabase } from './localDatabase';
 
-const INDEX_BATCH_ENTRY_COUNT = 20;
+/** A batch ends at either limit, so that edits and touches never wait long for it. */
+const MAX_BATCH_ENTRY_COUNT = 40;
+const MAX_BATCH_TEXT_LENGTH = 100_000;
+
 const ID_LENGTH = 36;
 
 export interface SearchMatch {
@@ -17,44 +16,70 @@ export interface SearchMatch {
   bullet: { id: string; text: string } | null;
 }
 
-function buildIndexStatement({ entry, rootNodes }: Outline): SqlStatement {
-  // The title comes last, so that a matching bullet is found first.
-  const fields = [
-    ...listSubtrees(rootNodes).map(node => node.bullet),
-    { id: entry.id, text: entry.title },
-  ];
-  return {
-    sql: 'INSERT INTO searchIndex (entryId, lines, fieldIds) VALUES (?, ?, ?)',
-    parameters: [
-      entry.id,
-      fields.map(({ text }) => normalizeText(text)).join('\n'),
-      fields.map(({ id }) => id).join(''),
-    ],
-  };
+// Sorting by path gives the display order. '~' sorts after every sortKey, so bullets that
+// no root leads to come next, and the title last: a matching bullet is found first.
+const ENTRY_LINES_SQL = `
+  WITH RECURSIVE tree (id, path, text) AS (
+    SELECT NULL, '', NULL
+    UNION ALL
+    SELECT bullets.id, path || sortKey || ' ' || bullets.id, iif(hasText, bullets.text, NULL)
+    FROM tree CROSS JOIN bullets
+    ON entryId = ?1 AND hasText IN (0, 1) AND parentId IS tree.id
+  )
+  SELECT group_concat(replace(text, char(10), ' '), char(10) ORDER BY path) AS lines,
+    group_concat(id, '' ORDER BY path) AS fieldIds
+  FROM (
+    SELECT id, path, text FROM tree WHERE text NOTNULL
+    UNION ALL
+    SELECT id, '~' || id, text FROM bullets
+    WHERE entryId = ?1 AND hasText = 1 AND id NOT IN (SELECT id FROM tree WHERE id NOTNULL)
+    UNION ALL
+    SELECT id, '~~', title FROM entries WHERE id = ?1
+  )`;
+
+interface IndexBatch {
+  statements: SqlStatement[];
+  /** True when the batch ended at a limit, so more entries may lack a row. */
+  hasMore: boolean;
+}
+
+async function prepareIndexBatch(runQuery: RunQuery): Promise<IndexBatch> {
+  const entries = await runQuery<{ id: string }>(
+    `SELECT id FROM entries
+     WHERE deleted = 0 AND id NOT IN (SELECT entryId FROM searchIndex) LIMIT ?`,
+    [MAX_BATCH_ENTRY_COUNT],
+  );
+  const statements: SqlStatement[] = [];
+  let textLength = 0;
+  for (const { id } of entries) {
+    const rows = await runQuery<{ lines: string; fieldIds: string }>(
+      ENTRY_LINES_SQL,
+      [id],
+    );
+    const { lines, fieldIds } = rows[0]!;
+    statements.push({
+      sql: 'INSERT INTO searchIndex (entryId, lines, fieldIds) VALUES (?, ?, ?)',
+      parameters: [id, normalizeLines(lines), fieldIds],
+    });
+    textLength += lines.length;
+    if (textLength >= MAX_BATCH_TEXT_LENGTH) {
+      return { statements, hasMore: true };
+    }
+  }
+  return { statements, hasMore: entries.length === MAX_BATCH_ENTRY_COUNT };
 }
 
 /** Indexes the entries that were written since the last search, in batches. */
 export async function updateSearchIndex(
   database: LocalDatabase,
 ): Promise<void> {
-  let batchSize = 0;
+  let hasMore = false;
   await database.runTransaction('user', async runQuery => {
-    const rows = await runQuery<{ id: string }>(
-      `SELECT id FROM entries
-       WHERE deleted = 0 AND id NOT IN (SELECT entryId FROM searchIndex) LIMIT ?`,
-      [INDEX_BATCH_ENTRY_COUNT],
-    );
-    batchSize = rows.length;
-    if (batchSize === 0) {
-      return { statements: [] };
-    }
-    const entryIds = rows.map(({ id }) => id);
-    const outlines = createOutlines(
-      await selectEntryRecords(runQuery, entryIds),
-    );
-    return { statements: outlines.map(buildIndexStatement) };
+    const batch = await prepareIndexBatch(runQuery);
+    hasMore = batch.hasMore;
+    return batch;
   });
-  if (batchSize === INDEX_BATCH_ENTRY_COUNT) {
+  if (hasMore) {
     await yieldToEventLoop();
     await updateSearchIndex(database);
   }
@@ -65,10 +90,13 @@ export async function selectMatchingEntryIds(
   runQuery: RunQuery,
   normalizedQuery: string,
 ): Promise<string[]> {
+  // instr stops at each copy of the query's first byte, which most letters of a non-Latin
+  // script share. Filtering by the bytes after it first halves the time of such a scan.
   const [row] = await runQuery<{ entryIds: string }>(
     `SELECT json_group_array(id ORDER BY updatedAt DESC) AS entryIds
      FROM searchIndex CROSS JOIN entries ON entries.id = entryId
-     WHERE instr(lines, ?) AND NOT deleted`,
+     WHERE instr(CAST(lines AS BLOB), substr(CAST(?1 AS BLOB), 2))
+       AND instr(lines, ?1) AND NOT deleted`,
     [normalizedQuery],
   );
   return JSON.parse(row?.entryIds ?? '[]') as string[];

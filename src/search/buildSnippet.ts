@@ -1,3 +1,4 @@
+import { findGraphemeBoundary } from '../utils/findGraphemeBoundary';
 import { findPartitionIndex } from '../utils/findPartitionIndex';
 import { normalizeText } from './normalizeText';
 
@@ -18,20 +19,18 @@ function findOriginalOffset(text: string, normalizedLength: number): number {
   );
 }
 
-function shortenLeadingText(text: string): string {
-  const characters = Array.from(text);
-  if (characters.length <= MAX_LEADING_LENGTH) {
-    return text;
+function getTextBefore(text: string, matchStart: number): string {
+  if (matchStart <= MAX_LEADING_LENGTH) {
+    return text.slice(0, matchStart);
   }
-  const tail = characters.slice(-MAX_LEADING_LENGTH).join('');
+  const start = findGraphemeBoundary(text, matchStart - MAX_LEADING_LENGTH, 1);
+  const tail = text.slice(start, matchStart);
   return `…${tail.slice(tail.indexOf(' ') + 1)}`;
 }
 
-function shortenTrailingText(text: string): string {
-  const characters = Array.from(text);
-  return characters.length <= MAX_TRAILING_LENGTH
-    ? text
-    : `${characters.slice(0, MAX_TRAILING_LENGTH).join('')}…`;
+function getTextAfter(text: string, matchEnd: number): string {
+  const end = findGraphemeBoundary(text, matchEnd + MAX_TRAILING_LENGTH, -1);
+  return text.slice(matchEnd, end) + (end < text.length ? '…' : '');
 }
 
 /** Cuts the original `text` around the first match of `normalizedQuery`. Null without a match. */
@@ -39,20 +38,23 @@ export function buildSnippet(
   text: string,
   normalizedQuery: string,
 ): Snippet | null {
-  const matchIndex = normalizeText(text).indexOf(normalizedQuery);
-  if (matchIndex === -1 || normalizedQuery === '') {
+  const firstIndex =
+    normalizedQuery === '' ? -1 : normalizeText(text).indexOf(normalizedQuery);
+  if (firstIndex === -1) {
     return null;
   }
-  const matchEnd = matchIndex + normalizedQuery.length;
-  const start = findOriginalOffset(text, matchIndex);
+  const lastIndex = firstIndex + normalizedQuery.length - 1;
+  const matchStart = findOriginalOffset(text, firstIndex);
   // A match that ends inside one character, as `s` does in `ß`, covers that character.
-  const end = Math.max(
-    findOriginalOffset(text, matchEnd),
-    findOriginalOffset(text, matchEnd - 1) + 1,
+  const matchEnd = Math.max(
+    findOriginalOffset(text, lastIndex + 1),
+    findOriginalOffset(text, lastIndex) + 1,
   );
+  const start = findGraphemeBoundary(text, matchStart, -1);
+  const end = findGraphemeBoundary(text, matchEnd, 1);
   return {
-    before: shortenLeadingText(text.slice(0, start)),
+    before: getTextBefore(text, start),
     match: text.slice(start, end),
-    after: shortenTrailingText(text.slice(end)),
+    after: getTextAfter(text, end),
   };
 }

@@ -26,8 +26,6 @@ const SUBSTITUTES: Record<string, string> = {
   '„': '"',
   '\u00a0': ' ',
   '\u202f': ' ',
-  // The search index separates bullets with line feeds.
-  '\n': ' ',
   '\0': '',
 };
 
@@ -37,11 +35,16 @@ const SUBSTITUTED_CHARACTERS = new RegExp(
 );
 
 /** The form in which search compares text. Recomposing keeps `か` from matching `が`. */
-export function normalizeText(text: string): string {
+export function normalizeLines(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(IGNORED_CHARACTERS, '')
     .replace(SUBSTITUTED_CHARACTERS, character => SUBSTITUTES[character] ?? '')
     .normalize('NFC');
+}
+
+/** Like `normalizeLines`, as one line, so that a query never matches across two bullets. */
+export function normalizeText(text: string): string {
+  return normalizeLines(text).replaceAll('\n', ' ');
 }

@@ -30,6 +30,12 @@ export interface SearchState extends SearchResults {
   loadNextPage: () => Promise<void>;
 }
 
+const FAILED_STATE: Partial<SearchState> = {
+  entryIds: [],
+  matches: [],
+  status: 'failed',
+};
+
 export function createSearchStore({
   database,
 }: StoreDependencies): StoreApi<SearchState> {
@@ -97,7 +103,7 @@ export function createSearchStore({
           set({ ...results, status: 'loaded' });
         }
       } catch {
-        set({ entryIds: [], matches: [], status: 'failed' });
+        set(FAILED_STATE);
       }
     },
 
@@ -118,7 +124,7 @@ export function createSearchStore({
           set({ matches: [...matches, ...page] });
         }
       } catch {
-        set({ entryIds: [], matches: [], status: 'failed' });
+        set(FAILED_STATE);
       }
     },
   }));

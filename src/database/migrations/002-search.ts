@@ -9,8 +9,12 @@ export const CREATE_SEARCH_TABLES: string[] = [
   `CREATE TRIGGER afterBulletInsert AFTER INSERT ON bullets BEGIN
     DELETE FROM searchIndex WHERE entryId = new.entryId;
   END`,
-  `CREATE TRIGGER afterBulletUpdate AFTER UPDATE OF text ON bullets BEGIN
+  `CREATE TRIGGER afterBulletUpdate
+  AFTER UPDATE OF text, deleted, entryId, parentId, sortKey ON bullets BEGIN
     DELETE FROM searchIndex WHERE entryId = old.entryId OR entryId = new.entryId;
+  END`,
+  `CREATE TRIGGER afterBulletDelete AFTER DELETE ON bullets BEGIN
+    DELETE FROM searchIndex WHERE entryId = old.entryId;
   END`,
   `CREATE TRIGGER afterEntryUpdate AFTER UPDATE OF title ON entries BEGIN
     DELETE FROM searchIndex WHERE entryId = new.id;
