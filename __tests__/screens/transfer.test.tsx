@@ -15,6 +15,18 @@ import {
 import { storeEntry } from '../../test/storeEntry';
 import { createTestDevice, type TestDevice } from '../../test/testDevice';
 
+// With a global Buffer, the library takes Expo's UTF-8-only TextDecoder for Node's. Hermes has no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  let encoding;
+  Object.assign(globalThis, { Buffer: undefined });
+  jest.isolateModules(() => {
+    encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  });
+  Object.assign(globalThis, { Buffer });
+  return encoding;
+});
+
 const JOB_DURATION_MS = 100;
 
 async function renderSettings(existingDevice?: TestDevice) {
@@ -98,6 +110,11 @@ it('shows progress and disables the other rows during a job', async () => {
 });
 
 it.each([
+  [
+    'the counts of a UTF-16 file',
+    { name: 'a.txt', content: Buffer.from('\ufeffa\nb', 'utf16le') },
+    'Imported 1 entry, 2 bullets.',
+  ],
   [
     'photos missing from a JSON export',
     readFixture('export-v1.json'),
