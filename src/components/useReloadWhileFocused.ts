@@ -5,7 +5,7 @@ import { useAppStores } from './appContext';
 /** An import or a first sync writes many batches; a list follows them at this interval. */
 const RELOAD_INTERVAL_MS = 100;
 
-/** Calls `reload` when the screen gains the focus, the app returns, or records change. */
+/** Calls `reload` when the screen gains the focus, the app returns, or stored records change. */
 export function useReloadWhileFocused(reload: () => Promise<void>): void {
   const { database, services } = useAppStores();
   useFocusEffect(
@@ -18,14 +18,19 @@ export function useReloadWhileFocused(reload: () => Promise<void>): void {
         }, RELOAD_INTERVAL_MS);
       };
       void reload();
-      const unsubscribeFromRecords =
-        database.subscribeToRecords(scheduleReload);
-      const unsubscribeFromForeground =
-        services.subscribeToForeground(scheduleReload);
+      const subscriptions = [
+        database.subscribeToRecords(scheduleReload),
+        services.subscribeToForeground(scheduleReload),
+        // Queries return the records of a failed write only once its retry succeeds.
+        database.saveStatus.subscribe((status, previousStatus) => {
+          if (previousStatus.hasWriteFailed && !status.hasWriteFailed) {
+            scheduleReload();
+          }
+        }),
+      ];
       return () => {
         clearTimeout(timer);
-        unsubscribeFromRecords();
-        unsubscribeFromForeground();
+        subscriptions.forEach(unsubscribe => unsubscribe());
       };
     }, [database, services, reload]),
   );

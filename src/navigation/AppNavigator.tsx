@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DirectionContext, useAppStores } from '../components/appContext';
+import { useOverlays } from '../components/overlays/overlayContext';
 import EditorScreen from '../screens/EditorScreen';
 import HomeScreen from '../screens/HomeScreen';
 import MoveBulletScreen from '../screens/MoveBulletScreen';
@@ -25,6 +26,7 @@ const Stack = createNativeStackNavigator<RouteParameters>();
 
 export default function AppNavigator(): ReactElement {
   const { services } = useAppStores();
+  const { closeOverlay } = useOverlays();
   const palette = usePalette();
   const navigationRef = useNavigationContainerRef<RouteParameters>();
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -34,10 +36,11 @@ export default function AppNavigator(): ReactElement {
       services.subscribeToDeepLinks(url => {
         const destination = parseDeepLink(url);
         if (destination) {
+          closeOverlay();
           navigationRef.dispatch(openAboveHome(destination));
         }
       }),
-    [services, navigationRef],
+    [services, navigationRef, closeOverlay],
   );
 
   return (

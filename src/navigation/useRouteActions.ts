@@ -14,15 +14,36 @@ export interface RouteActions {
   openSearch: () => void;
 }
 
-/** Replaces every screen above Home with `destination`, so that the stack never holds two Editors. */
+function getEditorEntryId(route: {
+  name: string;
+  params?: object;
+}): string | null {
+  return route.name === 'Editor'
+    ? (route.params as EditorParameters).entryId
+    : null;
+}
+
+/**
+ * Replaces every screen above Home with `destination`, so that the stack never holds two
+ * Editors. An Editor that already shows the entry stays, with its caret and undo history.
+ */
 export function openAboveHome(
   destination: Destination,
 ): (state: NavigationState) => NavigationAction {
-  return state =>
-    CommonActions.reset({
+  const entryId = getEditorEntryId(destination);
+  return ({ routes }) => {
+    const openRoute =
+      entryId && routes.find(route => getEditorEntryId(route) === entryId);
+    return CommonActions.reset({
       index: 1,
-      routes: [{ name: 'Home', key: state.routes[0]?.key }, destination],
+      routes: [
+        { name: 'Home', key: routes[0]?.key },
+        openRoute
+          ? { name: 'Editor', key: openRoute.key, params: openRoute.params }
+          : destination,
+      ],
     });
+  };
 }
 
 export function useRouteActions(): RouteActions {

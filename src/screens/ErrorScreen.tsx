@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/controls/AppText';
 import EmptyState from '../components/controls/EmptyState';
 import ThemeProvider from '../components/ThemeProvider';
@@ -16,8 +17,12 @@ function ErrorContent({
 }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
+  const paddingTop = useSafeAreaInsets().top;
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={useContentStyle()}>
+    <ScrollView
+      style={styles.screen}
+      contentContainerStyle={[useContentStyle(), { paddingTop }]}
+    >
       <EmptyState
         icon="alert"
         title={t('common.loadFailedTitle')}

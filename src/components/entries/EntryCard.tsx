@@ -16,7 +16,7 @@ import HighlightedText from './HighlightedText';
 
 interface EntryCardProps extends TouchableProps {
   summary: EntrySummary;
-  /** Replaces the preview of the first bullets. */
+  /** Replaces the preview of the first bullets, unless it repeats the heading. */
   previewText?: string;
   /** Replaces the date. */
   dateText?: string;
@@ -37,7 +37,10 @@ export default function EntryCard({
   const styles = useStyles(buildStyles);
   const deviceDirection = use(DirectionContext);
   const heading = getEntryHeading(summary, t);
-  const preview = previewText ?? getEntryPreview(summary);
+  const preview =
+    previewText === undefined || previewText.trim() === heading
+      ? getEntryPreview(summary)
+      : previewText;
   const date = dateText ?? formatDate(summary.updatedAt, services);
   const direction = getTextDirection(heading) ?? deviceDirection;
 

@@ -28,10 +28,14 @@ export default function OverlayProvider({
       Keyboard.dismiss();
       setOverlay(nextOverlay);
     };
-    return { showMenu: showOverlay, showDialog: showOverlay };
+    return {
+      showMenu: showOverlay,
+      showDialog: showOverlay,
+      closeOverlay: () => setOverlay(null),
+    };
   }, []);
 
-  const handleClose = (): void => setOverlay(null);
+  const handleClose = overlays.closeOverlay;
   const handleAction = (action: OverlayAction): void => {
     handleClose();
     action.onPress?.();
@@ -54,6 +58,8 @@ export default function OverlayProvider({
         >
           <DirectionView
             style={styles.backdrop}
+            // VoiceOver's escape gesture reaches only a native ancestor of the focused view.
+            collapsable={false}
             onAccessibilityEscape={handleClose}
           >
             <Pressable

@@ -29,6 +29,7 @@ export interface Dialog {
 export interface Overlays {
   showMenu: (menu: Menu) => void;
   showDialog: (dialog: Dialog) => void;
+  closeOverlay: () => void;
 }
 
 export const OverlayContext = createContext<Overlays | null>(null);
