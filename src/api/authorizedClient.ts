@@ -1,6 +1,6 @@
-import type { AxiosRequestConfig } from 'axios';
+import { HttpStatusCode, type AxiosRequestConfig } from 'axios';
 import type { Tokens } from '../platform/services';
-import { createHttpClient, getErrorResponse } from './httpClient';
+import { createHttpClient, getErrorStatus } from './httpClient';
 import { refreshResponseSchema } from './responseSchemas';
 
 export interface AuthorizationOptions {
@@ -16,7 +16,7 @@ export interface AuthorizationOptions {
 export type SendRequest = (config: AxiosRequestConfig) => Promise<unknown>;
 
 function isUnauthorized(error: unknown): boolean {
-  return getErrorResponse(error).code === 'unauthorized';
+  return getErrorStatus(error) === HttpStatusCode.Unauthorized;
 }
 
 /** Adds the access token, and repeats a request once after refreshing an expired token. */

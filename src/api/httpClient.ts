@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosInstance, type HttpStatusCode } from 'axios';
 import type { ErrorResponse } from '../../protocol/api';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -22,6 +22,11 @@ export function createHttpClient(
 export function getErrorResponse(error: unknown): Partial<ErrorResponse> {
   const body = axios.isAxiosError<ErrorResponse>(error) && error.response?.data;
   return body || {};
+}
+
+/** Undefined unless `error` is a refused request. */
+export function getErrorStatus(error: unknown): HttpStatusCode | undefined {
+  return axios.isAxiosError(error) ? error.response?.status : undefined;
 }
 
 /** True for a connection failure or a timeout. */

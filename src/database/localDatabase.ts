@@ -87,6 +87,8 @@ export async function openLocalDatabase({
 }: DatabaseServices): Promise<LocalDatabase> {
   const connection = await openSqlConnection();
   await connection.runQuery('PRAGMA journal_mode = WAL');
+  // Android gives SQLite no directory for the temporary files of a large statement.
+  await connection.runQuery('PRAGMA temp_store = MEMORY');
   await migrateDatabase(connection);
   let deviceId = await loadDeviceId(connection, keyValueStorage);
 

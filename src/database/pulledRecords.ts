@@ -4,6 +4,7 @@ import {
   buildRecordExpression,
   buildUpsertSql,
   selectJsonValues,
+  serializeRows,
 } from './recordSql';
 import { IS_UNSENT, TEXT_COLUMNS } from './unsentRecords';
 
@@ -84,6 +85,6 @@ export function buildSyncedWriteStatement<Name extends Collection>(
       syncedAt: '?2',
       baseRecord: 'NULL',
     }),
-    parameters: [JSON.stringify(records), syncedAt],
+    parameters: [serializeRows(collection, records), syncedAt],
   };
 }

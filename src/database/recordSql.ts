@@ -126,14 +126,25 @@ export interface SyncColumnExpressions {
   baseRecord: string;
 }
 
-/** SQL that inserts or replaces the records in the JSON array bound to `?1`. */
+/** Each record as an array of its values, which is half the JSON of an object. */
+export function serializeRows<Name extends Collection>(
+  collection: Name,
+  records: RecordTypes[Name][],
+): string {
+  const fields = RECORD_FIELDS[collection];
+  return JSON.stringify(
+    records.map(record => fields.map(field => record[field])),
+  );
+}
+
+/** SQL that inserts or replaces the records of `serializeRows`, bound to `?1`. */
 export function buildUpsertSql(
   collection: Collection,
   { baseRecord, ...syncColumns }: SyncColumnExpressions,
 ): string {
   const expressionsByColumn: Record<string, string> = { ...syncColumns };
-  for (const field of RECORD_FIELDS[collection]) {
-    expressionsByColumn[`"${field}"`] = `value ->> '$.${field}'`;
+  for (const [index, field] of RECORD_FIELDS[collection].entries()) {
+    expressionsByColumn[`"${field}"`] = `fields ->> '$[${index}]'`;
   }
   if (collection === 'entries') {
     expressionsByColumn.ownerId = '(SELECT ownerId FROM device)';
@@ -143,10 +154,12 @@ export function buildUpsertSql(
     .filter(column => column !== '"id"')
     .map(column => `${column} = excluded.${column}`);
 
+  // jsonb parses each row once, instead of once for each column.
   // SQLite needs the WHERE clause to tell ON CONFLICT from a join's ON.
-  return `INSERT INTO ${collection} (${columns.join(', ')})
+  return `WITH newRows AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?1))
+    INSERT INTO ${collection} (${columns.join(', ')})
     SELECT ${Object.values(expressionsByColumn).join(', ')}
-    FROM json_each(?1) WHERE true
+    FROM newRows WHERE true
     ON CONFLICT (id) DO UPDATE
     SET ${assignments.join(', ')}, baseRecord = ${baseRecord}`;
 }
@@ -172,7 +185,7 @@ export function buildLocalWriteStatements(
   return COLLECTIONS.filter(collection => records[collection]?.length).map(
     collection => ({
       sql: LOCAL_WRITE_SQL[collection],
-      parameters: [JSON.stringify(records[collection])],
+      parameters: [serializeRows(collection, records[collection] ?? [])],
     }),
   );
 }

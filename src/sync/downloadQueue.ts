@@ -1,4 +1,5 @@
-import { getErrorResponse } from '../api/httpClient';
+import { HttpStatusCode } from 'axios';
+import { getErrorStatus } from '../api/httpClient';
 import { selectDownloads } from '../database/photoTransfers';
 import { storePhotoBytes } from '../photos/storePhotoBytes';
 import { createSerialJob, type SerialJob } from './createSerialJob';
@@ -60,7 +61,7 @@ export function createDownloadQueue(
         await downloadPhoto(context, photoId, remoteKeys.get(photoId)!);
       } catch (error) {
         failureCounts.set(photoId, getFailureCount(photoId) + 1);
-        if (getErrorResponse(error).code !== 'not_found') {
+        if (getErrorStatus(error) !== HttpStatusCode.NotFound) {
           failureCount += 1;
         }
       }

@@ -14,15 +14,11 @@ import {
   createRecordSet,
 } from '../records/factories';
 import { formatTimestamp } from '../records/timestamps';
-import type { Entry, RecordSet } from '../records/types';
-import { buildLocalWrite } from './buildLocalWrite';
+import type { RecordSet } from '../records/types';
+import { buildLocalWrite, createRestoredRecord } from './buildLocalWrite';
 import type { StorageContext } from './syncContext';
 
 const RETENTION_MS = TOMBSTONE_RETENTION_DAYS * millisecondsInDay;
-
-export function createRestoredEntry(entry: Entry): Entry {
-  return { ...entry, deleted: false, purged: false };
-}
 
 /** A deleted entry with its live bullets and photos. Empty if a sync has restored or purged it. */
 async function selectRestorableRecords(
@@ -66,7 +62,7 @@ export function restoreEntry(
 ): Promise<void> {
   return context.database.runTransaction('user', async runQuery => {
     const records = await selectRestorableRecords(runQuery, entryId);
-    const entries = records.entries.map(createRestoredEntry);
+    const entries = records.entries.map(createRestoredRecord);
     return buildLocalWrite(context, { ...records, entries });
   });
 }
@@ -116,7 +112,7 @@ export async function removeExpiredRecords(
       cutoff,
     );
     const { statements, records } = buildLocalWrite(context, {
-      entries: entries.map(createRestoredEntry),
+      entries: entries.map(createRestoredRecord),
     });
     const removal = await prepareTombstoneRemoval(runQuery, cutoff);
     return {

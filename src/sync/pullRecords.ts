@@ -24,8 +24,7 @@ import type {
   RecordSet,
   RecordTypes,
 } from '../records/types';
-import { createNextVersion } from './buildLocalWrite';
-import { createRestoredEntry } from './entryDeletion';
+import { createNextVersion, createRestoredRecord } from './buildLocalWrite';
 import { resolvePulledRecords, type LocalState } from './resolvePulledRecords';
 import type { SyncContext } from './syncContext';
 
@@ -62,7 +61,7 @@ async function listRestoredEntries(
     bulletIds,
   });
   return entries.map(entry =>
-    createNextVersion(context, createRestoredEntry(entry)),
+    createNextVersion(context, createRestoredRecord(entry)),
   );
 }
 

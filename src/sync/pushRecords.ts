@@ -1,6 +1,7 @@
+import { HttpStatusCode } from 'axios';
 import type { PushedRecord } from '../../protocol/api';
 import { RECORD_SCHEMAS } from '../../protocol/records';
-import { getErrorResponse } from '../api/httpClient';
+import { getErrorResponse, getErrorStatus } from '../api/httpClient';
 import {
   prepareAcknowledgement,
   selectUnsentPage,
@@ -23,9 +24,8 @@ function listInvalidIndexes(
   collection: Collection,
   records: PushedRecord[],
 ): number[] {
-  const { code, invalidRecordIndexes = [] } = getErrorResponse(error);
-  if (code !== 'payload_too_large') {
-    return invalidRecordIndexes;
+  if (getErrorStatus(error) !== HttpStatusCode.PayloadTooLarge) {
+    return getErrorResponse(error).invalidRecordIndexes ?? [];
   }
   // The server does not parse an oversized body, so it cannot name the record.
   return records.flatMap((record, index) =>

@@ -37,6 +37,11 @@ export interface SyncSession {
   stop: () => Promise<void>;
 }
 
+/** True when the sync pulled everything and attempted every push. */
+export function hasSyncFinished(result: SyncResult): boolean {
+  return result === 'synced' || result === 'incomplete';
+}
+
 function createSyncContext(
   { services, database, onRecordsTransferred, ...options }: SyncSessionOptions,
   signal: AbortSignal,
@@ -110,9 +115,8 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     await database.flushChanges();
     const hadPhotosToUpload = await hasPhotosToUpload();
     const result = await requestSync();
-    const isServerAvailable = result === 'synced' || result === 'incomplete';
     if (
-      !isServerAvailable ||
+      !hasSyncFinished(result) ||
       !(hadPhotosToUpload || (await hasPhotosToUpload()))
     ) {
       return result;
@@ -133,7 +137,12 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     retryUpload: uploads.retryUpload,
     prioritizeDownload: downloads.prioritizeDownload,
     deleteAccount: async () => {
-      await requestSync();
+      const result = await requestSync();
+      if (!hasSyncFinished(result)) {
+        throw new Error(
+          `deleteAccount needs a finished sync, received ${result}`,
+        );
+      }
       await downloads.waitUntilIdle();
       await context.api.deleteAccount();
     },

@@ -1,3 +1,4 @@
+import type { Transaction } from '../database/localDatabase';
 import {
   buildQueuedUploadsWrite,
   buildTransferStateWrite,
@@ -7,8 +8,9 @@ import {
 } from '../database/photoTransfers';
 import { selectRecordsById } from '../database/recordSql';
 import { resolveLocalUri } from '../photos/photoFiles';
+import type { RunQuery } from '../platform/services';
 import type { Photo } from '../records/types';
-import { buildLocalWrite } from './buildLocalWrite';
+import { buildLocalWrite, createRestoredRecord } from './buildLocalWrite';
 import { createSerialJob, type SerialJob } from './createSerialJob';
 import type { SyncContext } from './syncContext';
 import { writeTransferState } from './writeTransferState';
@@ -23,6 +25,30 @@ export interface UploadQueue extends SerialJob<void> {
   cancelRetryTimers: () => void;
 }
 
+async function prepareUploadCompletion(
+  context: SyncContext,
+  runQuery: RunQuery,
+  photoId: string,
+  remoteKey: string,
+): Promise<Transaction> {
+  const [photo] = await selectRecordsById(runQuery, 'photos', [photoId]);
+  // A sync can queue the photo again meanwhile, if the server may have lost the file.
+  if (photo?.uploadState !== 'uploading') {
+    return { statements: [] };
+  }
+  const photos: Photo[] = [{ ...photo, remoteKey, uploadState: 'done' }];
+  if (remoteKey === photo.remoteKey) {
+    return buildTransferStateWrite(photos);
+  }
+  // A new photo restores its bullet, whose tombstone other devices may have removed.
+  const [bullet] = await selectRecordsById(runQuery, 'bullets', [
+    photo.bulletId,
+  ]);
+  const bullets =
+    bullet?.deleted && !photo.deleted ? [createRestoredRecord(bullet)] : [];
+  return buildLocalWrite(context, { bullets, photos });
+}
+
 async function uploadPhoto(
   context: SyncContext,
   { id, localUri }: PhotoUpload,
@@ -34,17 +60,9 @@ async function uploadPhoto(
   const remoteKey = await api.uploadPhoto(id, bytes);
 
   // The source is 'user' because the photo's record can now be pushed.
-  await database.runTransaction('user', async runQuery => {
-    const [photo] = await selectRecordsById(runQuery, 'photos', [id]);
-    // A sync can queue the photo again meanwhile, if the server may have lost the file.
-    if (photo?.uploadState !== 'uploading') {
-      return { statements: [] };
-    }
-    const photos: Photo[] = [{ ...photo, remoteKey, uploadState: 'done' }];
-    return remoteKey === photo.remoteKey
-      ? buildTransferStateWrite(photos)
-      : buildLocalWrite(context, { photos });
-  });
+  await database.runTransaction('user', runQuery =>
+    prepareUploadCompletion(context, runQuery, id, remoteKey),
+  );
 }
 
 /** A failure while `canTransfer` is false uses up no retry. */

@@ -7,6 +7,7 @@ import {
   prepareAccountLink,
   selectAccountLink,
 } from '../../database/accountLink';
+import { getPhotoDirectoryLock } from '../../photos/photoDirectoryLock';
 import { PHOTO_DIRECTORY, resolveLocalUri } from '../../photos/photoFiles';
 import type { Tokens } from '../../platform/services';
 import type { SettingsStore } from '../settingsStore';
@@ -87,7 +88,9 @@ export function createSessionStorage(
       // The next launch also replaces a missing device id and deletes unreferenced files.
       await Promise.allSettled([
         database.resetDeviceId(),
-        fileSystem.deletePath(resolveLocalUri(fileSystem, PHOTO_DIRECTORY)),
+        getPhotoDirectoryLock(fileSystem).runExclusively(() =>
+          fileSystem.deletePath(resolveLocalUri(fileSystem, PHOTO_DIRECTORY)),
+        ),
         database.runRead(compactDatabase),
       ]);
     },

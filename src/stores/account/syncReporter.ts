@@ -1,5 +1,5 @@
 import { formatTimestamp } from '../../records/timestamps';
-import type { SyncResult } from '../../sync/syncSession';
+import { hasSyncFinished, type SyncResult } from '../../sync/syncSession';
 import type { SettingsStore } from '../settingsStore';
 import type { StoreDependencies } from '../storeDependencies';
 
@@ -19,7 +19,7 @@ export function createSyncReporter(
 ): (result: SyncResult) => void {
   let hasShownFailure = false;
   return result => {
-    if (result === 'synced' || result === 'incomplete') {
+    if (hasSyncFinished(result)) {
       const currentTime = dependencies.services.getCurrentTime();
       settings
         .getState()
