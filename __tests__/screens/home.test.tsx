@@ -164,6 +164,16 @@ describe('the list', () => {
   });
 });
 
+it('shortens a long title in the delete confirmation', async () => {
+  const title = 'a'.repeat(200);
+  await storeEntry(device, title);
+  await renderApp(device);
+
+  await chooseMenuItem(title, 'Delete');
+
+  expect(screen.getByText(/“a{40}…”/)).toBeVisible();
+});
+
 describe('with three entries', () => {
   beforeEach(async () => {
     await storeTitledEntries(device, ['Newest', 'Middle']);

@@ -1,5 +1,6 @@
 import { findGraphemeBoundary } from '../utils/findGraphemeBoundary';
 import { findPartitionIndex } from '../utils/findPartitionIndex';
+import { truncateText } from '../utils/truncateText';
 import { normalizeText } from './normalizeText';
 
 const MAX_LEADING_LENGTH = 24;
@@ -28,11 +29,6 @@ function getTextBefore(text: string, matchStart: number): string {
   return `…${tail.slice(tail.indexOf(' ') + 1)}`;
 }
 
-function getTextAfter(text: string, matchEnd: number): string {
-  const end = findGraphemeBoundary(text, matchEnd + MAX_TRAILING_LENGTH, -1);
-  return text.slice(matchEnd, end) + (end < text.length ? '…' : '');
-}
-
 /** Cuts the original `text` around the first match of `normalizedQuery`. Null without a match. */
 export function buildSnippet(
   text: string,
@@ -55,6 +51,6 @@ export function buildSnippet(
   return {
     before: getTextBefore(text, start),
     match: text.slice(start, end),
-    after: getTextAfter(text, end),
+    after: truncateText(text.slice(end), MAX_TRAILING_LENGTH),
   };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   COLUMN_STYLE,
   RADIUS,
@@ -32,12 +32,16 @@ export default function Banner({
   return (
     <View style={COLUMN_STYLE}>
       <View style={styles.banner}>
-        <View style={styles.content}>
+        <ScrollView
+          bounces={false}
+          style={styles.scrollArea}
+          contentContainerStyle={styles.content}
+        >
           <AppIcon name={icon} color={color} />
           <AppText variant="preview" style={styles.message}>
             {message}
           </AppText>
-        </View>
+        </ScrollView>
         <View style={styles.buttons}>{children}</View>
       </View>
     </View>
@@ -52,6 +56,8 @@ const buildStyles = (palette: Palette) =>
       borderRadius: RADIUS.control,
       backgroundColor: palette.surfaceVariant,
     },
+    // A message in large text scrolls, and leaves room for the screen below it.
+    scrollArea: { maxHeight: 140 },
     content: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
     message: { flex: 1 },
     buttons: {

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.lg,
     paddingHorizontal: SPACE.xl,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.md,
   },
   texts: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { TOMBSTONE_RETENTION_DAYS } from '../../../protocol/limits';
 import type { EntrySummary } from '../../database/entrySummaries';
 import { useRouteActions } from '../../navigation/useRouteActions';
 import { isolateText } from '../../utils/textDirection';
+import { truncateText } from '../../utils/truncateText';
 import { useAppStores } from '../appContext';
 import {
   getAccessibilityActionProps,
@@ -12,6 +13,8 @@ import {
 import { useOverlays, type MenuItem } from '../overlays/overlayContext';
 import EntryCard from './EntryCard';
 import { getEntryHeading } from './entryTexts';
+
+const MAX_QUOTED_HEADING_LENGTH = 40;
 
 /** An entry on Home, with its menu. */
 function HomeEntryCard({ summary }: { summary: EntrySummary }): ReactElement {
@@ -26,7 +29,7 @@ function HomeEntryCard({ summary }: { summary: EntrySummary }): ReactElement {
     showDialog({
       title: t('home.deleteTitle'),
       message: t('home.deleteMessage', {
-        heading: isolateText(heading),
+        heading: isolateText(truncateText(heading, MAX_QUOTED_HEADING_LENGTH)),
         days: TOMBSTONE_RETENTION_DAYS,
       }),
       actions: [

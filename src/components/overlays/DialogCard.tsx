@@ -23,19 +23,22 @@ export default function DialogCard({
           {title}
         </AppText>
         <AppText color="onSurfaceVariant">{message}</AppText>
-        <View
-          style={actions.length > 2 ? styles.actionColumn : styles.actionRow}
-        >
-          {actions.map(action => (
-            <TextButton
-              key={action.label}
-              label={action.label}
-              variant={action.isDestructive ? 'destructive' : 'plain'}
-              onPress={() => onAction(action)}
-            />
-          ))}
-        </View>
       </ScrollView>
+      <View
+        style={[
+          styles.actions,
+          actions.length > 2 ? styles.actionColumn : styles.actionRow,
+        ]}
+      >
+        {actions.map(action => (
+          <TextButton
+            key={action.label}
+            label={action.label}
+            variant={action.isDestructive ? 'destructive' : 'plain'}
+            onPress={() => onAction(action)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -47,19 +50,19 @@ const buildStyles = (palette: Palette) =>
       maxWidth: 400,
       maxHeight: '86%',
       margin: 'auto',
+      paddingTop: SPACE.xxl,
       borderRadius: RADIUS.sheet,
       backgroundColor: palette.elevatedSurface,
     },
-    content: { gap: SPACE.md, padding: SPACE.xxl, paddingBottom: SPACE.md },
+    content: { gap: SPACE.md, paddingHorizontal: SPACE.xxl },
+    actions: { padding: SPACE.md },
     actionRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'flex-end',
-      marginEnd: -SPACE.md,
     },
     actionColumn: {
       flexDirection: 'column-reverse',
       alignItems: 'flex-end',
-      marginEnd: -SPACE.md,
     },
   });

@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_STYLE, RADIUS, SPACE, type Palette } from '../../theme/tokens';
 import { useStyles } from '../../theme/usePalette';
-import { isolateText } from '../../utils/textDirection';
+import { getTextDirection } from '../../utils/textDirection';
 import AppText from '../controls/AppText';
 import ListRow from '../controls/ListRow';
 import type { Menu, OverlayAction } from './overlayContext';
@@ -20,6 +20,7 @@ export default function MenuSheet({
 }: MenuSheetProps): ReactElement {
   const styles = useStyles(buildStyles);
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.md;
+  const writingDirection = getTextDirection(menu.title);
   return (
     <Animated.View entering={FadeInDown.duration(160)} style={styles.sheet}>
       <View style={styles.handle} />
@@ -28,9 +29,9 @@ export default function MenuSheet({
           role="heading"
           variant="cardTitle"
           numberOfLines={2}
-          style={styles.title}
+          style={[styles.title, writingDirection && { writingDirection }]}
         >
-          {isolateText(menu.title)}
+          {menu.title}
         </AppText>
         {menu.items.map(item => (
           <ListRow key={item.label} {...item} onPress={() => onAction(item)} />
@@ -60,5 +61,9 @@ const buildStyles = (palette: Palette) =>
       borderRadius: 2,
       backgroundColor: palette.outline,
     },
-    title: { marginHorizontal: SPACE.xl, marginBottom: SPACE.sm },
+    title: {
+      alignSelf: 'flex-start',
+      marginHorizontal: SPACE.xl,
+      marginBottom: SPACE.sm,
+    },
   });
