@@ -1,13 +1,17 @@
+import {
+  PHOTO_WEIGHT,
+  TRANSACTION_RECORD_COUNT,
+} from '../../src/formats/importEntries';
+import { formatEntryAsText } from '../../src/outline/formatText';
 import { failWrites } from '../../test/formats/failWrites';
 import { loadGardenApp } from '../../test/formats/gardenApp';
 import {
+  importOnEmptyDevice,
   loadTransferApp,
   readDeviceContent,
   storeBulletPhoto,
   type TransferApp,
 } from '../../test/formats/transferDevice';
-import { formatEntryAsText } from '../../src/outline/formatText';
-import { BATCH_RECORD_COUNT } from '../../src/formats/splitIntoBatches';
 import { listFilePaths } from '../../test/photos/album';
 import { storeEntry } from '../../test/storeEntry';
 
@@ -16,30 +20,39 @@ async function readEntryTexts(app: TransferApp) {
   return (await app.listOutlines()).map(formatEntryAsText).sort();
 }
 
-/** Two entries that are imported in separate transactions, the first with several statements. */
-async function loadTwoBatchApp() {
+/** Photo records with no file fill the first transaction, and add no writes. */
+async function createTwoTransactionBackup() {
   const app = await loadGardenApp();
   const { bullets } = await storeEntry(
     app.device,
-    'Long',
-    '- a\n'.repeat(BATCH_RECORD_COUNT + 1),
+    'Album',
+    '- a\n'.repeat(TRANSACTION_RECORD_COUNT / PHOTO_WEIGHT),
   );
   await storeBulletPhoto(app.device, bullets[0]!);
-  return app;
+  for (const bullet of bullets) {
+    await storeBulletPhoto(app.device, bullet, { localUri: null });
+  }
+  return app.createBackup();
+}
+
+async function createTwoTransactionText() {
+  const content = `Long\n${'• a\n'.repeat(TRANSACTION_RECORD_COUNT)}\nShort\n• b`;
+  return { name: 'a.txt', content };
 }
 
 describe.each(['kill', 'full disk'] as const)(
   '%s at each write of an import',
   fault => {
-    it.each(['backup', 'text'])(
+    it.each([
+      ['backup', createTwoTransactionBackup],
+      ['text', createTwoTransactionText],
+    ])(
       'leaves only whole entries of a %s file, and a retry adds the rest',
-      async format => {
-        const source = await loadTwoBatchApp();
-        const file =
-          format === 'backup'
-            ? await source.createBackup()
-            : (await source.exportAll()).text;
-        const expectedTexts = await readEntryTexts(source);
+      async (_, createFile) => {
+        const file = await createFile();
+        const expectedTexts = await readEntryTexts(
+          await importOnEmptyDevice(file),
+        );
         const partialEntryCounts = new Set<number>();
 
         for (let allowedCount = 0; ; allowedCount += 1) {

@@ -196,3 +196,12 @@ it('reports a file that the picker cannot copy', async () => {
     'unavailableFile',
   );
 });
+
+it('names the size of a ZIP whose end lies past the read limit of Android', async () => {
+  const app = await loadTransferApp();
+  app.device.services.fileSystem.getFileSize = async () => 3 * 2 ** 30;
+
+  const result = await app.importFile({ name: 'a.zip', content: buildZip() });
+
+  expect(result).toHaveProperty('error.code', 'zipPastReadLimit');
+});

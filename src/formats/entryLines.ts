@@ -1,4 +1,7 @@
-import { MAX_TITLE_LENGTH } from '../../protocol/limits';
+import {
+  MAX_BULLET_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../protocol/limits';
 import { PHOTO_PLACEHOLDER } from '../outline/formatText';
 import { createLine, createLineBullets } from '../outline/insertCommands';
 import { LINE_BREAKS, removeUnstorableCharacters } from '../outline/parseLines';
@@ -52,7 +55,11 @@ export function createEntryRecords(
     title === fullTitle ? [] : [createLine(fullTitle.slice(titleLength))];
   const bulletLines = overflowLines
     .concat(lines)
-    .flatMap(line => splitLongText(line.text).map(text => ({ ...line, text })));
+    .flatMap(line =>
+      line.text.length <= MAX_BULLET_TEXT_LENGTH
+        ? line
+        : splitLongText(line.text).map(text => ({ ...line, text })),
+    );
   const bullets = createLineBullets(entry.id, bulletLines).map(
     (bullet, index) => ({
       ...bullet,

@@ -1,4 +1,3 @@
-import { COLLECTIONS } from '../../protocol/records';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
 import {
   buildLocalWriteStatements,
@@ -7,7 +6,6 @@ import {
 import { UnreadableImageError } from '../photos/renderJpeg';
 import { storePhotoBytes } from '../photos/storePhotoBytes';
 import type { RunQuery, Services, SqlStatement } from '../platform/services';
-import { createRecordSet } from '../records/factories';
 import type {
   AnyRecord,
   Collection,
@@ -16,8 +14,8 @@ import type {
 } from '../records/types';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { omitStoredCopies } from './omitStoredCopies';
-import { planEntryImport, type EntryPlan } from './planImport';
-import { splitIntoBatches } from './splitIntoBatches';
+import { planEntryImport, planNewEntry, type EntryPlan } from './planImport';
+import { flatMapBatches, splitIntoBatches } from './batches';
 import type {
   EntryRecords,
   ImportSource,
@@ -25,8 +23,10 @@ import type {
   TransferCounts,
 } from './types';
 
-/** In batch sizes and progress, copying a photo's file counts as this many records. */
-const PHOTO_WEIGHT = 100;
+/** Larger transactions rewrite the id index less often. SQLite runs off the JavaScript thread. */
+export const TRANSACTION_RECORD_COUNT = 10_000;
+/** In transaction sizes and progress, copying a photo's file counts as this many records. */
+export const PHOTO_WEIGHT = 100;
 
 export interface ImportSummary extends TransferCounts {
   /** Stored entries that gained a record or a later version of one. */
@@ -49,8 +49,10 @@ async function planBatch(
     collection: Name,
     records: AnyRecord[],
   ): Promise<Map<string, RecordTypes[Name]>> {
-    const ids = records.map(({ id }) => id);
-    const stored = await selectRecordsById(runQuery, collection, ids);
+    const stored = await flatMapBatches(
+      records.map(({ id }) => id),
+      ids => selectRecordsById(runQuery, collection, ids),
+    );
     return new Map(stored.map(record => [record.id, record]));
   }
   const stored = {
@@ -140,24 +142,26 @@ async function buildTransaction(
   recordSets: RecordSet[],
   deviceId: string,
 ): Promise<Transaction> {
-  const records = createRecordSet();
   const statements: SqlStatement[] = [];
-  async function addCollection<Name extends Collection>(
+  function addStatements<Name extends Collection>(
     collection: Name,
-  ): Promise<void> {
-    const items = recordSets.flatMap<RecordTypes[Name]>(set => set[collection]);
-    for (const [index, batch] of splitIntoBatches(items).entries()) {
-      if (index > 0) {
-        await yieldToEventLoop();
-      }
-      const versions = batch.map(record => ({ ...record, deviceId }));
-      records[collection].push(...versions);
-      statements.push(...buildLocalWriteStatements({ [collection]: versions }));
-    }
+  ): Promise<RecordTypes[Name][]> {
+    return flatMapBatches(
+      recordSets.flatMap<RecordTypes[Name]>(set => set[collection]),
+      batch => {
+        const versions = batch.map(record => ({ ...record, deviceId }));
+        statements.push(
+          ...buildLocalWriteStatements({ [collection]: versions }),
+        );
+        return versions;
+      },
+    );
   }
-  for (const collection of COLLECTIONS) {
-    await addCollection(collection);
-  }
+  const records = {
+    entries: await addStatements('entries'),
+    bullets: await addStatements('bullets'),
+    photos: await addStatements('photos'),
+  };
   return { statements, records };
 }
 
@@ -185,7 +189,11 @@ export async function importEntries(
     exceedsMaxDepth: source.exceedsMaxDepth && entries.length > 0,
   };
 
-  const batches = splitIntoBatches(entries, getWeight);
+  const batches = splitIntoBatches(
+    entries,
+    getWeight,
+    TRANSACTION_RECORD_COUNT,
+  );
   for (const [index, batch] of batches.entries()) {
     const localUris = await storePhotoFiles(
       services,
@@ -196,7 +204,9 @@ export async function importEntries(
     );
     await database.runTransaction('user', async runQuery => {
       // Planned inside the transaction, because an edit or a sync may have run meanwhile.
-      const plans = await planBatch(runQuery, batch);
+      const plans = source.hasStableIds
+        ? await planBatch(runQuery, batch)
+        : batch.map(planNewEntry);
       return buildTransaction(
         plans.map(plan => completePlan(plan, localUris, summary)),
         database.getDeviceId(),

@@ -21,7 +21,8 @@ export type ImportErrorCode =
   | 'foreignZip'
   | 'unsupportedZip'
   | 'unsafeZipPath'
-  | 'zipTooLarge';
+  | 'zipTooLarge'
+  | 'zipPastReadLimit';
 
 /** A refusal of the whole file, thrown before anything is stored. */
 export class ImportError extends Error {

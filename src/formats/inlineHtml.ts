@@ -39,24 +39,24 @@ export function convertHtmlToText(html: string): string {
   if (html.search(MARKUP_START) === -1) {
     return html;
   }
-  let text = '';
-  let linkAddress: string | undefined;
+  const parts: string[] = [];
+  let link: { address?: string; startIndex: number } | null = null;
   new Parser({
     onopentag: (name, attributes) => {
       if (name === 'a') {
-        linkAddress = attributes.href;
+        link = { address: attributes.href, startIndex: parts.length };
       } else if (name === 'br') {
-        text += '\n';
+        parts.push('\n');
       }
     },
-    ontext: part => {
-      text += part;
-    },
+    ontext: part => parts.push(part),
     onclosetag: name => {
-      if (name === 'a') {
-        text = appendAddress(text, linkAddress);
+      if (name === 'a' && link) {
+        const label = parts.splice(link.startIndex).join('');
+        parts.push(appendAddress(label, link.address));
+        link = null;
       }
     },
   }).end(html.replace(LITERAL_START, getCharacterReference));
-  return text;
+  return parts.join('');
 }

@@ -10,29 +10,30 @@ import type { BulletNode, Outline } from '../outline/types';
 import type { Collection, Entry, Photo } from '../records/types';
 import { convertToFieldText } from './entryLines';
 import { ImportError } from './importError';
+import { flatMapBatches, splitIntoBatches } from './batches';
 import type { EntryRecords } from './types';
 
 const FORMAT_NAME = 'dotleaf';
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
-const headerSchema = z.object({
+const headerSchema = z.looseObject({
   format: z.literal(FORMAT_NAME),
   version: z.int().check(z.positive()),
 });
 
-const recordsSchema = z.object({
-  entries: z.array(entrySchema),
-  bullets: z.array(bulletSchema),
-  photos: z.array(z.omit(photoSchema, { remoteKey: true })),
-});
+const EXPORT_SCHEMAS = {
+  entries: entrySchema,
+  bullets: bulletSchema,
+  photos: z.omit(photoSchema, { remoteKey: true }),
+};
 
 /** Has no field that belongs to one device or one account. */
 type ExportedRecord<Name extends Collection> = z.input<
-  typeof recordsSchema
->[Name][number];
+  (typeof EXPORT_SCHEMAS)[Name]
+>;
 
-/** The records of one batch of entries: for each collection, its JSON array without the brackets. */
-export type JsonFragment = Record<Collection, string>;
+/** The records of one batch of entries: for each collection, runs of comma-separated JSON objects. */
+export type JsonFragment = Record<Collection, string[]>;
 
 function convertEntry(entry: Entry): ExportedRecord<'entries'> {
   const { id, title, pinned, pinnedAt, createdAt, updatedAt } = entry;
@@ -72,8 +73,10 @@ function convertPhoto(photo: Photo): ExportedRecord<'photos'> {
   };
 }
 
-function joinRecords(records: object[]): string {
-  return records.map(record => JSON.stringify(record)).join(',\n');
+function joinRecords(records: object[]): string[] {
+  return splitIntoBatches(records).map(batch =>
+    batch.map(record => JSON.stringify(record)).join(',\n'),
+  );
 }
 
 export function listOutlinePhotos(outline: Outline): Photo[] {
@@ -99,8 +102,7 @@ export function listJsonParts(
     ...COLLECTIONS.flatMap(collection => [
       `,\n"${collection}":[\n`,
       ...fragments
-        .map(fragment => fragment[collection])
-        .filter(Boolean)
+        .flatMap(fragment => fragment[collection])
         .map((records, index) => (index === 0 ? records : `,\n${records}`)),
       '\n]',
     ]),
@@ -108,7 +110,7 @@ export function listJsonParts(
   ];
 }
 
-function parseRecords(text: string): z.output<typeof recordsSchema> {
+function parseVersionedContent(text: string): Record<string, unknown> {
   let content: unknown;
   try {
     content = JSON.parse(text);
@@ -122,12 +124,29 @@ function parseRecords(text: string): z.output<typeof recordsSchema> {
   if (header.data.version > FORMAT_VERSION) {
     throw new ImportError('newerVersion');
   }
-  const records = recordsSchema.safeParse(content);
-  if (!records.success) {
-    const path = records.error.issues[0]?.path.join('.');
-    throw new ImportError('invalidRecord', path);
+  return header.data;
+}
+
+async function parseCollection<Item>(
+  content: Record<string, unknown>,
+  collection: Collection,
+  schema: z.ZodMiniType<Item>,
+): Promise<Item[]> {
+  const values = content[collection];
+  if (!Array.isArray(values)) {
+    throw new ImportError('invalidRecord', collection);
   }
-  return records.data;
+  return flatMapBatches(values, (batch, startIndex) =>
+    batch.map((value, index) => {
+      const result = schema.safeParse(value);
+      if (!result.success) {
+        const fieldPath = result.error.issues[0]?.path ?? [];
+        const path = [collection, startIndex + index, ...fieldPath];
+        throw new ImportError('invalidRecord', path.join('.'));
+      }
+      return result.data;
+    }),
+  );
 }
 
 /** An export has no tombstones. One in an edited file is ignored, so an import never deletes. */
@@ -136,8 +155,23 @@ function isLive(record: Pick<Entry, 'deleted' | 'purged'>): boolean {
 }
 
 /** Refuses a repeated id, and a bullet or photo whose owner is not in the file. */
-export function parseJsonExport(text: string): EntryRecords[] {
-  const { entries, bullets, photos } = parseRecords(text);
+export async function parseJsonExport(text: string): Promise<EntryRecords[]> {
+  const content = parseVersionedContent(text);
+  const entries = await parseCollection(
+    content,
+    'entries',
+    EXPORT_SCHEMAS.entries,
+  );
+  const bullets = await parseCollection(
+    content,
+    'bullets',
+    EXPORT_SCHEMAS.bullets,
+  );
+  const photos = await parseCollection(
+    content,
+    'photos',
+    EXPORT_SCHEMAS.photos,
+  );
   const groupsByEntryId = new Map<string, EntryRecords>();
   const groupsByBulletId = new Map<string, EntryRecords>();
   const photoIds = new Set<string>();

@@ -50,6 +50,18 @@ function selectNewPhotoVersion(
   return stored.localUri === null ? stored : null;
 }
 
+/** For records with generated ids, which cannot be stored yet. */
+export function planNewEntry({
+  entry,
+  bullets,
+  photos,
+}: EntryRecords): EntryPlan {
+  return {
+    storedState: 'absent',
+    records: { entries: [entry], bullets, photos },
+  };
+}
+
 /** Decides record by record: the later `updatedAt` wins, and the device wins a tie. */
 export function planEntryImport(
   { entry, bullets, photos }: EntryRecords,

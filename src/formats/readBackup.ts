@@ -20,6 +20,8 @@ import {
 const MAX_BACKUP_JSON_BYTES = 3 * MAX_TEXT_FILE_BYTES;
 /** Applies once the content exceeds `MAX_TEXT_FILE_BYTES`. */
 const MAX_COMPRESSION_RATIO = 20;
+/** On Android, react-native-fs converts a read position to a 32-bit integer. */
+const MAX_ANDROID_READ_OFFSET = 2 ** 31 - 1;
 const PATH_OUTSIDE_DIRECTORY = /^\/|^[a-z]:|(?:^|\/)\.\.(?:\/|$)/i;
 
 function isJsonExport({ path }: ZipMember): boolean {
@@ -50,7 +52,11 @@ async function readPhotoMember(
 export async function readBackup(
   file: RandomAccessFile,
 ): Promise<ImportSource> {
-  const members = await listZipMembers(file);
+  const members = await listZipMembers(file).catch((error: unknown) => {
+    throw file.size > MAX_ANDROID_READ_OFFSET
+      ? new ImportError('zipPastReadLimit')
+      : error;
+  });
   if (members.some(({ path }) => PATH_OUTSIDE_DIRECTORY.test(path))) {
     throw new ImportError('unsafeZipPath');
   }
@@ -72,8 +78,9 @@ export async function readBackup(
     jsonMember.path.lastIndexOf('/') + 1,
   );
   const membersByPath = new Map(members.map(member => [member.path, member]));
+  const json = decodeText(await readZipMember(file, jsonMember));
   return {
-    entries: parseJsonExport(decodeText(await readZipMember(file, jsonMember))),
+    entries: await parseJsonExport(json),
     hasStableIds: true,
     exceedsMaxDepth: false,
     readPhotoBytes: photoId =>

@@ -2,6 +2,7 @@ import { MAX_BULLET_DEPTH } from '../../protocol/limits';
 import type { PickedDocument, Services } from '../platform/services';
 import { formatTimestamp } from '../records/timestamps';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
+import { flatMapBatches } from './batches';
 import { decodeText } from './decodeText';
 import { createEntryRecords } from './entryLines';
 import { parseFileName } from './fileNames';
@@ -87,7 +88,7 @@ async function readTextFile(
 
   const format = detectFormat(text, extension);
   if (format === 'json') {
-    const entries = parseJsonExport(text);
+    const entries = await parseJsonExport(text);
     return { entries, hasStableIds: true, exceedsMaxDepth: false };
   }
   const lineEntries = LINE_PARSERS[format](text, baseName);
@@ -95,8 +96,16 @@ async function readTextFile(
   const currentTime = getCurrentTime();
   return {
     // Each entry is 1 ms older than the last, so that Home keeps the file's order.
-    entries: lineEntries.map((lineEntry, index) =>
-      createEntryRecords(lineEntry, formatTimestamp(currentTime - index)),
+    entries: await flatMapBatches(
+      lineEntries,
+      (batch, startIndex) =>
+        batch.map((lineEntry, index) =>
+          createEntryRecords(
+            lineEntry,
+            formatTimestamp(currentTime - startIndex - index),
+          ),
+        ),
+      ({ lines }) => 1 + lines.length,
     ),
     hasStableIds: false,
     exceedsMaxDepth: lineEntries.some(({ lines }) =>

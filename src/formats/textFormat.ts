@@ -6,7 +6,7 @@ import { splitFileLines } from './entryLines';
 import { EXPORT_NAME_PREFIX } from './fileNames';
 import type { LineEntry } from './types';
 
-const EXPORTED_BULLET = /^\s*• /;
+const EXPORTED_BULLET = /^\s*•\s/;
 
 interface TextSection {
   title: string;
@@ -53,7 +53,7 @@ export function parseText(text: string, baseName: string): LineEntry[] {
   const lines = splitFileLines(text);
   const isPossibleExport =
     baseName.startsWith(EXPORT_NAME_PREFIX) ||
-    lines.some(line => line.startsWith('• '));
+    lines.some(line => EXPORTED_BULLET.test(line));
   const sections = (isPossibleExport && splitExportedEntries(lines)) || [
     { title: baseName, bulletLines: lines },
   ];

@@ -4,7 +4,7 @@ import type { LocalDatabase } from '../database/localDatabase';
 import { createOutlines } from '../outline/createOutlines';
 import type { Outline } from '../outline/types';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
-import { splitIntoBatches } from './splitIntoBatches';
+import { splitIntoBatches } from './batches';
 
 /**
  * Calls `visit` with batches of the entries that Home lists, in Home's order. All batches
