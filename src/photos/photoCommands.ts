@@ -4,15 +4,15 @@ import { UNSAVED_TIMESTAMP } from '../records/timestamps';
 import type { Photo } from '../records/types';
 import type { PhotoFile } from './importPickedFile';
 
-export function appendPhoto(
-  outline: Outline,
-  bulletId: string,
+export function createPhoto(
   file: PhotoFile,
-): Edit {
-  const photo: Photo = {
+  bulletId: string,
+  order: number,
+): Photo {
+  return {
     ...file,
     bulletId,
-    order: (getPhotos(outline, bulletId).at(-1)?.order ?? -1) + 1,
+    order,
     remoteKey: null,
     uploadState: 'none',
     updatedAt: UNSAVED_TIMESTAMP,
@@ -20,7 +20,15 @@ export function appendPhoto(
     purged: false,
     deviceId: null,
   };
-  return { photos: [photo] };
+}
+
+export function appendPhoto(
+  outline: Outline,
+  bulletId: string,
+  file: PhotoFile,
+): Edit {
+  const order = (getPhotos(outline, bulletId).at(-1)?.order ?? -1) + 1;
+  return { photos: [createPhoto(file, bulletId, order)] };
 }
 
 export function deletePhoto(photoId: string): Edit {

@@ -1,4 +1,5 @@
 import { buildLocalWriteStatements } from '../../src/database/recordSql';
+import { createPhoto } from '../../src/photos/photoCommands';
 import { storePhotoBytes } from '../../src/photos/storePhotoBytes';
 import { createId } from '../../src/records/factories';
 import type { Bullet, Photo } from '../../src/records/types';
@@ -11,36 +12,19 @@ export async function storePhotos(
   { id: bulletId, updatedAt, deviceId }: Bullet,
   fieldsList: Partial<Photo>[],
 ) {
-  const photos = await Promise.all(
-    fieldsList.map(
-      async (
-        { width = 1600, height = 1200, ...fields },
-        order,
-      ): Promise<Photo> => {
-        const id = createId();
-        const bytes = encodeTestImage({ width, height });
-        return {
-          id,
-          bulletId,
-          order,
-          width,
-          height,
-          updatedAt,
-          deviceId,
-          bytes: bytes.length,
-          localUri:
-            fields.localUri === null
-              ? null
-              : await storePhotoBytes(device.services, id, bytes),
-          remoteKey: null,
-          uploadState: 'none',
-          deleted: false,
-          purged: false,
-          ...fields,
-        };
-      },
-    ),
-  );
+  const photos: Photo[] = [];
+  for (const { width = 1600, height = 1200, ...fields } of fieldsList) {
+    const id = createId();
+    const bytes = encodeTestImage({ width, height });
+    const localUri = await storePhotoBytes(device.services, id, bytes);
+    const file = { id, localUri, width, height, bytes: bytes.length };
+    photos.push({
+      ...createPhoto(file, bulletId, photos.length),
+      updatedAt,
+      deviceId,
+      ...fields,
+    });
+  }
   await device.connection.executeBatch(buildLocalWriteStatements({ photos }));
   return photos;
 }
