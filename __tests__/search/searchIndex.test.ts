@@ -104,6 +104,12 @@ it.each([
   expect(await searchEntries(stores, 'fence')).toEqual(['Garden: paint fence']);
 });
 
+it('searches beside an entry that has no text', async () => {
+  await storeEntry(device, '', '- _');
+
+  expect(await searchEntries(stores, 'gate')).toEqual(['Garden: paint gate']);
+});
+
 it('finds the bullet after one that contains a line feed', async () => {
   saveFirstBullet({ text: 'two\nlines' });
 
