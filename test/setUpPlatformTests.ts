@@ -7,8 +7,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native/Libraries/Components/TextInput/TextInput', () =>
-  jest.requireActual('./screen/FakeTextInput'),
+
+// React Native's own TextInput runs, around a fake of its native view.
+jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
+jest.mock(
+  'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent',
+  () => jest.requireActual('./screen/FakeTextInput').nativeComponentModule,
+);
+jest.mock(
+  'react-native/Libraries/Components/TextInput/RCTMultilineTextInputNativeComponent',
+  () => jest.requireActual('./screen/FakeTextInput').nativeComponentModule,
+);
+jest.mock(
+  'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent',
+  () => jest.requireActual('./screen/FakeTextInput').nativeComponentModule,
 );
 
 setUpTests();

@@ -42,6 +42,11 @@ function isInsideSurrogatePair(text: string, offset: number): boolean {
   return (text.codePointAt(offset - 1) ?? 0) > 0xffff;
 }
 
+/** The offset of the code point that ends at `offset`. */
+export function getPreviousOffset(text: string, offset: number): number {
+  return offset - (isInsideSurrogatePair(text, offset - 1) ? 2 : 1);
+}
+
 /**
  * The smallest replacement that turns `previousText` into `nextText`. `caretOffset`, the
  * caret in `nextText`, tells apart equal results such as typing `a` before or after an `a`.

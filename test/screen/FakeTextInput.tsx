@@ -1,50 +1,91 @@
 import { Component, createElement } from 'react';
 import { Platform } from 'react-native';
 
-/** The native side of every input: who has the focus, and the events that JavaScript has yet to receive. */
-export const nativeState = {
-  focusedInput: null as FakeTextInput | null,
-  /** A focus command that the UI thread has not run yet. */
-  requestedInput: null as FakeTextInput | null,
-  /** While true, focus commands wait, as they do when the user types faster than the app renders. */
-  isFocusDelayed: false,
-  /** How often the focused input was unmounted or blurred with no successor. */
-  keyboardCloseCount: 0,
-  pendingEvents: [] as (() => void)[],
-};
+interface Command {
+  run: () => void;
+  /** True when the command attaches or detaches a view. */
+  isMount: boolean;
+}
+
+function createNativeState() {
+  return {
+    focusedInput: null as FakeTextInput | null,
+    /** How often the focused input was unmounted or blurred with no successor. */
+    keyboardCloseCount: 0,
+    /** How often JavaScript changed the focused input's text or caret, which ends a composition. */
+    interruptionCount: 0,
+    /** The inputs that React has rendered. A row that renders also renders its input. */
+    renderedInputs: new Set<FakeTextInput>(),
+    /** The events that JavaScript has yet to receive. */
+    pendingEvents: [] as (() => void)[],
+    /** The commands that the UI thread has yet to run. */
+    pendingCommands: [] as Command[],
+  };
+}
+
+/** The native side of every input. */
+export const nativeState = createNativeState();
 
 export function resetNativeState() {
-  Object.assign(nativeState, {
-    focusedInput: null,
-    requestedInput: null,
-    isFocusDelayed: false,
-    keyboardCloseCount: 0,
-    pendingEvents: [],
-  });
+  Object.assign(nativeState, createNativeState());
+}
+
+/** Removes the pending commands, and returns the function that runs them as one frame. */
+export function takeFrame() {
+  const commands = nativeState.pendingCommands.splice(0);
+  if (Platform.OS === 'android') {
+    // MountItemDispatcher runs view commands before mount items.
+    commands.sort((first, second) => +first.isMount - +second.isMount);
+  }
+  return () => commands.forEach(command => command.run());
+}
+
+export function runPendingCommands() {
+  const runFrame = takeFrame();
+  runFrame();
+}
+
+function queueCommand(run: () => void, isMount = false) {
+  nativeState.pendingCommands.push({ run, isMount });
 }
 
 export function moveFocus(input: FakeTextInput | null) {
   const previousInput = nativeState.focusedInput;
-  nativeState.requestedInput = null;
-  if (input !== previousInput) {
-    nativeState.focusedInput = input;
-    nativeState.keyboardCloseCount += input ? 0 : 1;
-    previousInput?.queueEvent('onBlur');
-    input?.queueEvent('onFocus');
+  if (input === previousInput) {
+    return;
+  }
+  nativeState.focusedInput = input;
+  nativeState.keyboardCloseCount += input ? 0 : 1;
+  previousInput?.queueEvent('onBlur');
+  input?.queueEvent('onFocus');
+  if (Platform.OS === 'android') {
+    input?.queueEvent('onSelectionChange', { selection: input.selection });
   }
 }
 
+function getTextInputState() {
+  return jest.requireActual(
+    'react-native/Libraries/Components/TextInput/TextInputState',
+  ).default;
+}
+
+const viewCommands = {
+  focus: (input: FakeTextInput) =>
+    queueCommand(() => input.isAttached && moveFocus(input)),
+  blur: (input: FakeTextInput) => queueCommand(() => input.resignFocus()),
+  setTextAndSelection: (input: FakeTextInput, ...parameters) =>
+    queueCommand(() => input.setTextAndSelection(...parameters)),
+};
+
 /**
- * Replaces React Native's TextInput. Like the native view, it holds its own text and selection,
+ * Replaces the native view inside React Native's TextInput. It holds its own text and selection,
  * reports them asynchronously, and discards a value that is older than its last key.
  */
 export default class FakeTextInput extends Component {
-  text = this.props.value ?? '';
-  selection = this.createCaret(
-    Platform.OS === 'android' ? 0 : this.text.length,
-  );
-  private lastReportedText = this.text;
-  private undeliveredChangeCount = 0;
+  text = '';
+  selection = this.createCaret(0);
+  isAttached = false;
+  private eventCount = 0;
   private isUnmounted = false;
 
   createCaret(offset: number) {
@@ -57,17 +98,15 @@ export default class FakeTextInput extends Component {
     );
   }
 
-  setSelection(selection: { start: number; end: number }) {
-    if (
-      selection.start !== this.selection.start ||
-      selection.end !== this.selection.end
-    ) {
-      this.selection = selection;
+  moveSelection(selection: { start: number; end: number }, isReported = true) {
+    const { start, end } = this.selection;
+    this.selection = selection;
+    if (isReported && (selection.start !== start || selection.end !== end)) {
       this.queueEvent('onSelectionChange', { selection });
     }
   }
 
-  /** Both platforms report the change before the selection. */
+  /** An edit by the keyboard. Both platforms report the change before the selection. */
   replaceText(start: number, end: number, insertedText: string) {
     const text =
       this.text.slice(0, start) + insertedText + this.text.slice(end);
@@ -75,66 +114,87 @@ export default class FakeTextInput extends Component {
       Math.max(this.selection.end, end) + text.length - this.text.length,
     );
     this.text = text;
-    this.undeliveredChangeCount += 1;
-    nativeState.pendingEvents.push(() => {
-      this.undeliveredChangeCount -= 1;
-      this.lastReportedText = text;
-      if (!this.isUnmounted) {
-        this.props.onChange?.({ nativeEvent: { text, selection } });
-        this.props.onChangeText?.(text);
-        this.forceUpdate();
-      }
-    });
-    this.setSelection(selection);
+    this.eventCount += 1;
+    const { eventCount } = this;
+    this.queueEvent('onChange', { text, selection, eventCount });
+    this.moveSelection(selection);
   }
 
-  focus() {
-    nativeState.requestedInput = this;
-    if (!nativeState.isFocusDelayed) {
-      moveFocus(this);
+  setTextAndSelection(
+    eventCount: number,
+    value: string | null,
+    start = -1,
+    end = -1,
+  ) {
+    if (eventCount !== this.eventCount) {
+      return;
     }
+    const text = value ?? this.text;
+    const clampOffset = (offset: number) =>
+      Math.max(Math.min(offset, text.length), 0);
+    const distanceFromEnd = this.text.length - this.selection.start;
+    const selection =
+      start < 0
+        ? this.createCaret(clampOffset(text.length - distanceFromEnd))
+        : { start: clampOffset(start), end: clampOffset(end) };
+    const hasFocus = nativeState.focusedInput === this;
+    if (
+      hasFocus &&
+      (text !== this.text || selection.end !== this.selection.end)
+    ) {
+      nativeState.interruptionCount += 1;
+    }
+    this.text = text;
+    // iOS does not report a selection that JavaScript has set.
+    this.moveSelection(selection, hasFocus && Platform.OS === 'android');
   }
 
-  blur() {
+  resignFocus() {
     if (nativeState.focusedInput === this) {
       moveFocus(null);
     }
   }
 
-  componentDidMount() {
-    this.componentDidUpdate();
-    if (this.props.autoFocus) {
-      this.focus();
-    }
+  focus() {
+    getTextInputState().focusTextInput(this);
   }
 
-  componentDidUpdate() {
-    const { value = this.lastReportedText, selection } = this.props;
-    this.lastReportedText = value;
-    if (this.undeliveredChangeCount > 0) {
-      return;
-    }
-    if (value !== this.text) {
-      const distanceFromEnd = this.text.length - this.selection.end;
-      this.selection = this.createCaret(
-        Math.max(value.length - distanceFromEnd, 0),
-      );
-      this.text = value;
-    }
-    this.selection = selection ?? this.selection;
+  blur() {
+    getTextInputState().blurTextInput(this);
+  }
+
+  componentDidMount() {
+    const { text = '' } = this.props;
+    queueCommand(() => {
+      this.isAttached = true;
+      this.setTextAndSelection(0, this.text || text);
+      // The view is created with the props of the last commit.
+      if (this.props.autoFocus) {
+        moveFocus(this);
+      }
+    }, true);
   }
 
   componentWillUnmount() {
     this.isUnmounted = true;
-    if (nativeState.focusedInput === this) {
-      moveFocus(nativeState.requestedInput);
-    }
+    queueCommand(() => {
+      this.isAttached = false;
+      this.resignFocus();
+    }, true);
   }
 
   render() {
+    nativeState.renderedInputs.add(this);
     return createElement('TextInput', {
       ...this.props,
       getNativeInput: () => this,
     });
   }
 }
+
+/** Has the exports of React Native's `…TextInputNativeComponent` modules. */
+export const nativeComponentModule = {
+  __esModule: true,
+  default: FakeTextInput,
+  Commands: viewCommands,
+};

@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { advanceTime } from './renderApp';
 import { moveFocus, nativeState } from './FakeTextInput';
 
-function getFocusedInput() {
+export function getFocusedInput() {
   if (!nativeState.focusedInput) {
     throw new Error('no input has the focus');
   }
@@ -25,8 +26,13 @@ export async function tapInput(
 ) {
   const input = element.props.getNativeInput();
   moveFocus(input);
-  input.setSelection({ start, end });
+  input.moveSelection({ start, end });
   await advanceTime();
+}
+
+/** Taps the input that holds `text`. */
+export function tapText(text: string, start?: number, end?: number) {
+  return tapInput(screen.getByDisplayValue(text), start, end);
 }
 
 /** Presses one key of the soft keyboard natively. `\n` is Return and `\b` is Backspace. */

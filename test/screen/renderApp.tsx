@@ -1,9 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
 import App from '../../App';
 import { storeEntry } from '../storeEntry';
 import { createTestDevice, type TestDevice } from '../testDevice';
-import { moveFocus, nativeState, resetNativeState } from './FakeTextInput';
+import {
+  nativeState,
+  resetNativeState,
+  runPendingCommands,
+} from './FakeTextInput';
 
 export const TEST_TIME = '2027-01-08T09:41:00.000Z';
 
@@ -12,15 +15,16 @@ beforeEach(() => {
     now: new Date(TEST_TIME),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-  jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => moveFocus(null));
   resetNativeState();
 });
 
 /** Lets queries and timers of up to `durationMs` finish, and delivers the native events that follow. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  runPendingCommands();
   while (nativeState.pendingEvents.length > 0) {
     await act(async () => void nativeState.pendingEvents.shift()!());
+    runPendingCommands();
   }
 }
 

@@ -1,102 +1,62 @@
-import { useCallback, type ReactElement } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItem,
-  type ScrollViewProps,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import type { Row } from '../../outline/visibleRows';
 import { COLUMN_STYLE, SPACE } from '../../theme/tokens';
-import BulletRow from './BulletRow';
-import { useEditor, useEditorValue } from './editorContext';
+import BulletRows from './BulletRows';
+import { useEditorValue } from './editorContext';
 import EntryHeading from './EntryHeading';
 import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
 import ListFooter from './ListFooter';
 import type { ListViewport } from './listViewport';
 import { useRevealRows } from './useRevealRows';
 
-function renderScrollView(
-  props: ScrollViewProps,
-): ReactElement<ScrollViewProps> {
-  return (
-    <KeyboardAwareScrollView
-      {...props}
-      bottomOffset={KEYBOARD_BAR_HEIGHT + SPACE.xxl}
-    />
-  );
-}
-
-function getRowKey(row: Row): string {
-  return row.bulletId;
-}
-
 export default function BulletList({
   viewport,
 }: {
   viewport: ListViewport;
 }): ReactElement {
-  const { getRows, store } = useEditor();
-  const rows = useEditorValue(getRows);
-  const { listRef, layout, scrollOffset, updateSize } = viewport;
-  useRevealRows(viewport);
-
-  const renderRow = useCallback<ListRenderItem<Row>>(
-    ({ item }) => <BulletRow {...item} onHeightChange={layout.setRowHeight} />,
-    [layout],
+  const { scrollViewRef, layout, updateScrollOffset, updateSize } = viewport;
+  const stopRevealing = useRevealRows(viewport);
+  const isDragging = useEditorValue(
+    (_, { view }) => view.draggedBulletId !== null,
   );
+  // Folding the dragged subtree must not scroll the list from under the finger.
+  const minHeight = isDragging
+    ? viewport.getScrollOffset() + viewport.getSize().height
+    : undefined;
+
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const { width, height } = nativeEvent.layout;
+    updateSize({ width, height });
+  };
 
   return (
-    <FlatList
-      ref={listRef}
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
       testID="bullet-list"
-      data={rows}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      // With a layout for every row, the list can jump to one that it has not rendered.
-      getItemLayout={(_, index) => {
-        const offsets = layout.getRowOffsets();
-        const offset = offsets[index] ?? 0;
-        return {
-          index,
-          offset,
-          length: (offsets[index + 1] ?? offset) - offset,
-        };
-      }}
-      ListHeaderComponent={
-        <View
-          testID="entry-heading"
-          onLayout={event =>
-            layout.setHeaderHeight(event.nativeEvent.layout.height)
-          }
-        >
-          <EntryHeading />
-        </View>
-      }
-      ListFooterComponent={<ListFooter hasRows={rows.length > 0} />}
-      ListFooterComponentStyle={styles.footer}
-      contentContainerStyle={styles.content}
-      renderScrollComponent={renderScrollView}
-      initialNumToRender={24}
-      windowSize={5}
-      // Detaching the focused input would close the keyboard.
-      removeClippedSubviews={false}
+      bottomOffset={KEYBOARD_BAR_HEIGHT + SPACE.xxl}
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="always"
-      scrollEventThrottle={16}
-      onScroll={event => scrollOffset.set(event.nativeEvent.contentOffset.y)}
-      onScrollBeginDrag={() => store.setState({ highlightedBulletId: null })}
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => updateSize({ width, height })}
+      contentContainerStyle={[styles.content, { minHeight }]}
+      onScroll={event => updateScrollOffset(event.nativeEvent.contentOffset.y)}
+      onScrollBeginDrag={stopRevealing}
+      onLayout={handleLayout}
       onContentSizeChange={(_, contentHeight) => updateSize({ contentHeight })}
-    />
+    >
+      <View
+        testID="entry-heading"
+        onLayout={event =>
+          layout.setHeaderHeight(event.nativeEvent.layout.height)
+        }
+      >
+        <EntryHeading />
+      </View>
+      <BulletRows viewport={viewport} />
+      <ListFooter />
+    </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { ...COLUMN_STYLE, flexGrow: 1 },
-  footer: { flexGrow: 1 },
 });

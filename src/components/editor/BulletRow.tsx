@@ -90,34 +90,36 @@ function BulletRow({ onHeightChange, ...row }: BulletRowProps): ReactElement {
               isCollapsed={hiddenCount > 0}
             />
           </Touchable>
-          <View style={styles.content}>
-            <FieldInput
-              fieldId={bulletId}
-              aria-label={t('editor.bulletText')}
-              accessibilityHint={stateDescription}
-              {...actionProps}
-              style={[styles.input, bullet.completed && COMPLETED_TEXT_STYLE]}
-            />
-            {bullet.conflictSourceId !== null && (
-              <View style={styles.conflictLabel}>
-                <Badge
-                  text={t('editor.otherVersion')}
-                  backgroundColor="highlight"
-                />
+          <View style={styles.body}>
+            <View style={styles.content}>
+              <FieldInput
+                fieldId={bulletId}
+                aria-label={t('editor.bulletText')}
+                accessibilityHint={stateDescription}
+                {...actionProps}
+                style={[styles.input, bullet.completed && COMPLETED_TEXT_STYLE]}
+              />
+              {bullet.conflictSourceId !== null && (
+                <View style={styles.conflictLabel}>
+                  <Badge
+                    text={t('editor.otherVersion')}
+                    backgroundColor="highlight"
+                  />
+                </View>
+              )}
+              <PhotoStrip bulletId={bulletId} />
+            </View>
+            {url !== null && <LinkButton url={url} style={accessoryStyle} />}
+            {hiddenCount > 0 && (
+              <View
+                accessible
+                aria-label={t('editor.hiddenCount', { count: hiddenCount })}
+                style={accessoryStyle}
+              >
+                <Badge text={t('common.number', { value: hiddenCount })} />
               </View>
             )}
-            <PhotoStrip bulletId={bulletId} />
           </View>
-          {url !== null && <LinkButton url={url} style={accessoryStyle} />}
-          {hiddenCount > 0 && (
-            <View
-              accessible
-              aria-label={t('editor.hiddenCount', { count: hiddenCount })}
-              style={accessoryStyle}
-            >
-              <Badge text={t('common.number', { value: hiddenCount })} />
-            </View>
-          )}
           <View style={styles.endSpace} />
         </View>
       </SwipeToComplete>
@@ -139,7 +141,10 @@ const buildStyles = (palette: Palette) =>
       justifyContent: 'center',
       borderRadius: GLYPH_SIZE / 2,
     },
-    content: { flex: 1 },
+    // In a deep row on a narrow screen, the link button and the badge wrap below the text.
+    body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+    content: { flex: 1, minWidth: 96 },
+    endSpace: { width: SPACE.sm },
     input: {
       ...TEXT_STYLES.bullet,
       paddingHorizontal: 0,
@@ -150,5 +155,4 @@ const buildStyles = (palette: Palette) =>
       marginTop: -SPACE.xs,
       marginBottom: SPACE.sm,
     },
-    endSpace: { width: SPACE.sm },
   });

@@ -10,6 +10,7 @@ import { findTextDropPosition } from './drag/findTextDropPosition';
 import { useEditor } from './editorContext';
 import { buildEditorShortcuts } from './editorShortcuts';
 import { createListViewport } from './listViewport';
+import { useZoomOutOnBack } from './useZoomOutOnBack';
 
 /** The bullet list with its hardware keys, drops and drags. */
 export default function EditorBody(): ReactElement {
@@ -17,6 +18,7 @@ export default function EditorBody(): ReactElement {
   const editor = useEditor();
   const { openNewEntry, openSearch } = useRouteActions();
   const [viewport] = useState(() => createListViewport(editor));
+  useZoomOutOnBack();
 
   const handleTextDrop = (drop: TextDrop): void =>
     insertDroppedText(

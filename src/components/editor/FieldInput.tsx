@@ -1,4 +1,11 @@
-import { use, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  use,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   Platform,
   TextInput,
@@ -7,6 +14,7 @@ import {
 } from 'react-native';
 import type { TextRange } from '../../outline/textReplacement';
 import { getFieldText } from '../../outline/traversal';
+import { createRange } from '../../stores/editor/nativeInput';
 import { DirectionContext } from '../appContext';
 import { useInputAppearance } from '../controls/useInputAppearance';
 import { useEditor, useEditorValue } from './editorContext';
@@ -27,64 +35,56 @@ export default function FieldInput({
 }: FieldInputProps): ReactElement {
   const { store, outline, inputs, typing } = useEditor();
   const inputRef = useRef<TextInput>(null);
-  const text = useEditorValue(({ retainedText }) =>
-    retainedText?.fieldId === fieldId
-      ? retainedText.text
-      : getFieldText(outline, fieldId),
-  );
+  const text = useEditorValue(() => getFieldText(outline, fieldId));
   const caret = useEditorValue(({ caretRequest }) =>
     caretRequest?.fieldId === fieldId ? caretRequest : null,
   );
+  // Android runs focus() before it attaches a new view, and then reads the latest props.
+  const [autoFocus] = useState(caret !== null);
+  // After each change, TextInput sends `value` back to the native view if the two differ.
+  const [changeCount, countChange] = useReducer(count => count + 1, 0);
 
   useLayoutEffect(() => {
+    const initialText = getFieldText(outline, fieldId);
     // An input reports no selection until its caret leaves this offset.
-    const initialOffset =
-      Platform.OS === 'android' ? 0 : getFieldText(outline, fieldId).length;
-    return inputs.handleMount(fieldId, initialOffset);
+    const offset = Platform.OS === 'android' ? 0 : initialText.length;
+    const selection = createRange(offset);
+    return inputs.handleMount(fieldId, { text: initialText, selection });
   }, [inputs, outline, fieldId]);
 
-  // Takes the focus before React unmounts a deleted neighbour, which would close the keyboard.
-  useLayoutEffect(
-    () =>
-      store.subscribe(({ caretRequest }, previousState) => {
-        if (
-          caretRequest !== previousState.caretRequest &&
-          caretRequest?.fieldId === fieldId
-        ) {
-          inputRef.current?.focus();
-        }
-      }),
-    [store, fieldId],
-  );
-
   useLayoutEffect(() => {
-    if (caret && caret === store.getState().caretRequest) {
-      store.setState({ caretRequest: null });
+    inputs.handleRender(fieldId, text, caret?.offset);
+    if (caret) {
+      // The selection prop does nothing when it equals the last selection that iOS reported.
+      inputRef.current?.setSelection(caret.offset, caret.offset);
+      inputRef.current?.focus();
+      if (caret === store.getState().caretRequest) {
+        store.setState({ caretRequest: null });
+      }
     }
-  }, [store, caret]);
+  }, [inputs, store, fieldId, text, caret, changeCount]);
 
   const handleChange = ({ nativeEvent }: TextInputChangeEvent): void => {
     const { selection } = nativeEvent as { selection?: TextRange };
     typing.handleChange(fieldId, nativeEvent.text, selection?.end);
+    countChange();
   };
 
   return (
     <TextInput
       ref={inputRef}
       value={text}
-      autoFocus={caret !== null}
-      selection={caret ? { start: caret.offset, end: caret.offset } : undefined}
+      autoFocus={autoFocus}
+      selection={caret ? createRange(caret.offset) : undefined}
       multiline
       scrollEnabled={false}
       submitBehavior="submit"
       textAlignVertical="top"
       onChange={handleChange}
       onSubmitEditing={() => typing.handleReturn(fieldId)}
-      onKeyPress={event => {
-        if (event.nativeEvent.key === 'Backspace') {
-          typing.handleBackspace(fieldId);
-        }
-      }}
+      onKeyPress={event =>
+        typing.handleKeyPress(fieldId, event.nativeEvent.key)
+      }
       onSelectionChange={event =>
         inputs.handleSelectionChange(fieldId, event.nativeEvent.selection)
       }

@@ -44,7 +44,7 @@ export default function KeyboardBar(): ReactElement | null {
       offset={{ opened: bottomInset }}
       style={[styles.bar, { paddingBottom: bottomInset }]}
     >
-      <View role="toolbar" style={styles.buttons}>
+      <View testID="keyboard-bar" role="toolbar" style={styles.buttons}>
         {/* The arrows point the way that the focused row will move. */}
         <DirectionView direction={rowDirection} style={styles.indentButtons}>
           <IconButton

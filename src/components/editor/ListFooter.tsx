@@ -8,13 +8,10 @@ import { useEditor, useEditorValue } from './editorContext';
 import { TEXT_PADDING } from './rowMetrics';
 
 /** The space below the last row, where a tap continues the list. */
-export default function ListFooter({
-  hasRows,
-}: {
-  hasRows: boolean;
-}): ReactElement {
+export default function ListFooter(): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
+  const hasRows = useEditorValue(() => editor.getRows().length > 0);
   const hidesCompleted = useEditorValue((_, { view }) => view.hidesCompleted);
   return (
     <Pressable

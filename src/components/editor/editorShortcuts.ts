@@ -12,7 +12,13 @@ import type { Editor } from '../../stores/editor/openEditors';
 import type { ShortcutHandlers } from '../ShortcutView';
 
 export function buildEditorShortcuts(editor: Editor): ShortcutHandlers {
-  const { outline, store, inputs, typing } = editor;
+  const { outline, store, typing } = editor;
+
+  /** The input that received the key, which lags behind `focusedFieldId`. */
+  const getActiveFieldId = (): string | null => {
+    const { activeFieldIds, focusedFieldId } = store.getState();
+    return activeFieldIds[0] ?? focusedFieldId;
+  };
 
   const runOnFocusedBullet = (command: BulletCommand): void =>
     editor.runCommand(command, store.getState().focusedFieldId);
@@ -36,7 +42,7 @@ export function buildEditorShortcuts(editor: Editor): ShortcutHandlers {
     focusUp: () => moveFocus(findCaretAbove),
     focusDown: () => moveFocus(findCaretBelow),
     addBullet: () => {
-      const fieldId = inputs.getActiveFieldId();
+      const fieldId = getActiveFieldId();
       if (fieldId) {
         typing.handleReturn(fieldId);
       } else {
@@ -44,7 +50,7 @@ export function buildEditorShortcuts(editor: Editor): ShortcutHandlers {
       }
     },
     deleteBackward: () => {
-      const fieldId = inputs.getActiveFieldId();
+      const fieldId = getActiveFieldId();
       if (fieldId) {
         typing.deleteAtStart(fieldId);
       }

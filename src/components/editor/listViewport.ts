@@ -1,10 +1,10 @@
 import { createRef, type RefObject } from 'react';
-import type { FlatList } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import type { Row } from '../../outline/visibleRows';
 import type { Unsubscribe } from '../../platform/services';
 import type { Editor } from '../../stores/editor/openEditors';
 import { createRowLayout, type RowLayout } from '../../stores/editor/rowLayout';
+import { updateRowWindow, type RowWindow } from '../../stores/editor/rowWindow';
 import { createRowHeightEstimator } from './rowMetrics';
 
 export interface ListSize {
@@ -13,15 +13,19 @@ export interface ListSize {
   contentHeight: number;
 }
 
-/** The geometry of the bullet list, which scrolling, dragging and dropping share. */
+/** The geometry of the bullet list, which rendering, scrolling, dragging and dropping share. */
 export interface ListViewport {
-  listRef: RefObject<FlatList<Row> | null>;
+  scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
   layout: RowLayout;
-  scrollOffset: SharedValue<number>;
+  getRowWindow: () => RowWindow;
+  /** For worklets only: JavaScript would block on a read, and not see its own last write. */
+  sharedScrollOffset: SharedValue<number>;
+  getScrollOffset: () => number;
+  updateScrollOffset: (offset: number) => void;
+  scrollTo: (offset: number) => void;
   getSize: () => ListSize;
   updateSize: (size: Partial<ListSize>) => void;
-  scrollTo: (offset: number) => void;
-  /** Calls `listener` in the frame after the rows, their sizes or the focus change. */
+  /** Calls `listener` in the frame after the rows, their sizes, the focus or the scroll offset change. */
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
@@ -30,10 +34,17 @@ export function createListViewport({
   store,
   getRows,
 }: Editor): ListViewport {
-  const listRef = createRef<FlatList<Row>>();
-  const scrollOffset = makeMutable(0);
-  let size: ListSize = { width: 0, height: 0, contentHeight: 0 };
+  const scrollViewRef = createRef<KeyboardAwareScrollViewRef>();
+  const sharedScrollOffset = makeMutable(0);
   const listeners = new Set<() => void>();
+  const layout = createRowLayout(
+    getRows,
+    createRowHeightEstimator(outline),
+    scheduleNotification,
+  );
+  let scrollOffset = 0;
+  let size: ListSize = { width: 0, height: 0, contentHeight: 0 };
+  let rowWindow: RowWindow = { windowRows: [], spaceBelow: 0 };
   let frameRequest: number | null = null;
 
   function scheduleNotification(): void {
@@ -41,6 +52,12 @@ export function createListViewport({
       frameRequest = null;
       listeners.forEach(listener => listener());
     });
+  }
+
+  function updateScrollOffset(offset: number): void {
+    scrollOffset = offset;
+    sharedScrollOffset.set(offset);
+    scheduleNotification();
   }
 
   store.subscribe((state, previousState) => {
@@ -54,23 +71,36 @@ export function createListViewport({
   });
 
   return {
-    listRef,
-    layout: createRowLayout(
-      getRows,
-      createRowHeightEstimator(outline),
-      scheduleNotification,
-    ),
-    scrollOffset,
+    scrollViewRef,
+    layout,
+    getRowWindow: () => {
+      const { focusedFieldId, activeFieldIds } = store.getState();
+      rowWindow = updateRowWindow(rowWindow, {
+        rows: getRows(),
+        rowOffsets: layout.getRowOffsets(),
+        viewportTop: scrollOffset,
+        viewportBottom: scrollOffset + size.height,
+        pinnedIds: focusedFieldId ? [focusedFieldId, ...activeFieldIds] : [],
+        findIndex: layout.findIndex,
+      });
+      return rowWindow;
+    },
+    sharedScrollOffset,
+    getScrollOffset: () => scrollOffset,
+    updateScrollOffset,
+    scrollTo: requestedOffset => {
+      const maxOffset = size.contentHeight - size.height;
+      const y = Math.max(Math.min(requestedOffset, maxOffset), 0);
+      // The native view rounds its offset to a pixel, and reports that back.
+      if (Math.abs(y - scrollOffset) >= 1) {
+        updateScrollOffset(y);
+        scrollViewRef.current?.scrollTo({ y, animated: false });
+      }
+    },
     getSize: () => size,
     updateSize: changes => {
       size = { ...size, ...changes };
       scheduleNotification();
-    },
-    scrollTo: requestedOffset => {
-      const maxOffset = size.contentHeight - size.height;
-      const offset = Math.max(Math.min(requestedOffset, maxOffset), 0);
-      scrollOffset.set(offset);
-      listRef.current?.scrollToOffset({ offset, animated: false });
     },
     subscribe: listener => {
       listeners.add(listener);

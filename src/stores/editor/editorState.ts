@@ -8,8 +8,8 @@ export interface EditorState {
   focusedFieldId: string | null;
   /** Applied and cleared by the field's input, which may mount later. */
   caretRequest: Caret | null;
-  /** What an input keeps showing until the focus has left it. See `NativeInput`. */
-  retainedText: { fieldId: string; text: string } | null;
+  /** The inputs that a key can reach: the one with the native focus, then those about to take it. */
+  activeFieldIds: string[];
   /** A row to scroll to and highlight briefly. */
   highlightedBulletId: string | null;
   canUndo: boolean;
@@ -24,7 +24,7 @@ export function createEditorStore(): EditorStore {
     rowsRevision: 0,
     focusedFieldId: null,
     caretRequest: null,
-    retainedText: null,
+    activeFieldIds: [],
     highlightedBulletId: null,
     canUndo: false,
     canRedo: false,

@@ -1,116 +1,114 @@
 import {
   findReplacement,
   findSelectionReplacement,
-  rebaseReplacement,
   type Replacement,
   type TextRange,
 } from '../../outline/textReplacement';
-import type { Caret } from '../../outline/types';
 
-/** How long a key that was pressed before a new value reached its input can still arrive. */
-const SUPERSEDED_TEXT_TIMEOUT_MS = 500;
+/** The length of the longest text that one key inserts or deletes, an emoji. */
+export const MAX_KEY_LENGTH = 2;
 
-/** From `nativeOffset` on, an input's text belongs to the field of `caret`. */
-interface Redirect {
-  nativeOffset: number;
-  caret: Caret;
+export interface InputState {
+  text: string;
+  selection: TextRange;
 }
 
 /**
- * What a native text input holds. The keyboard runs ahead of JavaScript, which causes two races:
- *
- * - After Return, keys reach the old input until the new one has the focus. The old input
- *   keeps its unsplit text meanwhile, and `redirects` map its offsets to the right bullets.
- * - An input discards a value that is older than its last key. Its next change then starts
- *   from one of `supersededTexts`, not from `text`.
+ * The state that a native input reported or was given last. An input silently discards a value
+ * that is older than its last key, so its next change can also start from a superseded state.
  */
-export interface NativeInput {
-  fieldId: string;
+export interface NativeInput extends InputState {
+  supersededStates: InputState[];
+}
+
+export interface ChangeEvent {
   text: string;
-  selection: TextRange;
-  redirects: Redirect[];
-  supersededTexts: { text: string; expiresAt: number }[];
+  caretOffset?: number;
+  /** The key press that announced this change, if one did. */
+  key: string | null;
 }
 
-export function createNativeInput(
-  fieldId: string,
+export interface Change {
+  baseState: InputState;
+  /** True when the input has discarded a newer state than `baseState`. */
+  isSuperseded: boolean;
+  /** The user's edit of `baseState.text`. */
+  replacement: Replacement;
+  /** Where the caret was in `baseState.text`. */
+  baseCaretOffset: number;
+}
+
+export function createRange(offset: number): TextRange {
+  return { start: offset, end: offset };
+}
+
+export function isSameRange(first: TextRange, second: TextRange): boolean {
+  return first.start === second.start && first.end === second.end;
+}
+
+/** An input that is given a new text keeps its caret's distance from the end. */
+export function getSelectionAfterSetting(
+  state: InputState,
   text: string,
-  caretOffset = text.length,
-): NativeInput {
-  const selection = { start: caretOffset, end: caretOffset };
-  return { fieldId, text, selection, redirects: [], supersededTexts: [] };
+): TextRange {
+  const distanceFromEnd = state.text.length - state.selection.start;
+  return text === state.text
+    ? state.selection
+    : createRange(Math.max(text.length - distanceFromEnd, 0));
 }
 
-/** The field and offset that `nativeOffset` stands for. */
-export function resolveCaret(input: NativeInput, nativeOffset: number): Caret {
-  const redirect = input.redirects
-    .filter(candidate => candidate.nativeOffset <= nativeOffset)
-    .at(-1);
-  if (!redirect) {
-    return { fieldId: input.fieldId, offset: nativeOffset };
+function findChange(
+  baseState: InputState,
+  isSuperseded: boolean,
+  { text, caretOffset }: ChangeEvent,
+): Change {
+  const replacement =
+    findSelectionReplacement(baseState.text, text, baseState.selection) ??
+    findReplacement(baseState.text, text, caretOffset);
+  const baseCaretOffset =
+    caretOffset === undefined
+      ? replacement.end
+      : caretOffset + baseState.text.length - text.length;
+  return { baseState, isSuperseded, replacement, baseCaretOffset };
+}
+
+/** The size of the edit, with fractions that break ties. The lowest cost is the likeliest. */
+function getCost(change: Change, event: ChangeEvent): number {
+  const { baseState, replacement, baseCaretOffset } = change;
+  // iOS repeats a change event now and then, but one key is the likelier cause.
+  if (baseState.text === event.text) {
+    return MAX_KEY_LENGTH + 0.9;
   }
-  const { fieldId, offset } = redirect.caret;
-  return { fieldId, offset: offset + nativeOffset - redirect.nativeOffset };
-}
-
-/** Sends what is typed at the input's own caret to `caret`. */
-export function redirectTyping(input: NativeInput, caret: Caret): void {
-  const nativeOffset = input.selection.end;
-  const current = resolveCaret(input, nativeOffset);
-  if (current.fieldId !== caret.fieldId || current.offset !== caret.offset) {
-    input.redirects.push({ nativeOffset, caret });
-  }
-}
-
-export function shiftRedirects(
-  input: NativeInput,
-  { start, end, text }: Replacement,
-): void {
-  for (const redirect of input.redirects) {
-    if (redirect.nativeOffset > start) {
-      redirect.nativeOffset += text.length - (end - start);
-    }
-  }
-}
-
-/** Records that JavaScript is giving the input the value `text`. */
-export function supersedeText(
-  input: NativeInput,
-  text: string,
-  currentTime: number,
-): void {
-  const expiresAt = currentTime + SUPERSEDED_TEXT_TIMEOUT_MS;
-  input.supersededTexts.push({ text: input.text, expiresAt });
-  input.text = text;
-}
-
-function countEditedCharacters({ start, end, text }: Replacement): number {
-  // A change event means that something was edited, so an empty replacement never explains one.
-  return end - start + text.length || Infinity;
-}
-
-/** The user's edit behind a change event, as a replacement in `input.text`. */
-export function readChange(
-  input: NativeInput,
-  change: { text: string; caretOffset?: number; time: number },
-): Replacement {
-  const { text, caretOffset, time } = change;
-  const directEdit = findReplacement(input.text, text, caretOffset);
-  let smallestCount = countEditedCharacters(directEdit);
-  let rebasedEdit: Replacement | null = null;
-
-  for (const superseded of input.supersededTexts) {
-    const edit = findReplacement(superseded.text, text, caretOffset);
-    const count = countEditedCharacters(edit);
-    if (time < superseded.expiresAt && count < smallestCount) {
-      smallestCount = count;
-      const discardedEdit = findReplacement(superseded.text, input.text);
-      rebasedEdit = rebaseReplacement(edit, discardedEdit);
-    }
-  }
+  const { start, end, text } = replacement;
+  const removedLength = isSameRange(replacement, baseState.selection)
+    ? 0
+    : end - start;
+  const matchesKey = (text === '') === (event.key === 'Backspace');
+  const matchesCaret = baseCaretOffset === baseState.selection.end;
   return (
-    rebasedEdit ??
-    findSelectionReplacement(input.text, text, input.selection) ??
-    directEdit
+    removedLength +
+    text.length +
+    (matchesKey ? 0 : 0.5) +
+    (matchesCaret ? 0 : 0.25)
+  );
+}
+
+/** The likeliest edit behind `event`, among the states that `input` may have been in. */
+export function readChange(input: NativeInput, event: ChangeEvent): Change {
+  const { supersededStates, ...latestState } = input;
+  const latestChange = findChange(latestState, false, event);
+  const { start, end } = latestChange.replacement;
+  return (
+    supersededStates
+      // Text that is inserted again right after its undo is not a repeated event.
+      .filter(state => start < end || state.text !== event.text)
+      .map(state => findChange(state, true, event))
+      .reduce(
+        (likeliest, change) =>
+          getCost(change, event) < getCost(likeliest, event)
+            ? change
+            : likeliest,
+        latestChange,
+      )
   );
 }

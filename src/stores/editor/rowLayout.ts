@@ -12,6 +12,8 @@ export interface RowLayout {
   setRowHeight: (bulletId: string, height: number) => void;
   /** The top of each row in the list's content, then the bottom of the last. */
   getRowOffsets: () => number[];
+  /** The index of a bullet's row, or -1 when it has none. */
+  findIndex: (bulletId: string) => number;
   findRowFrame: (bulletId: string | null) => RowFrame | null;
 }
 
@@ -23,6 +25,8 @@ export function createRowLayout(
   const heightsByBulletId = new Map<string, number>();
   let headerHeight = 0;
   let cache: { rows: Row[]; offsets: number[] } | null = null;
+  // Every keystroke and scroll event looks up the focused row.
+  let indexCache: { rows: Row[]; indexes: Map<string, number> } | null = null;
 
   function computeOffsets(rows: Row[]): number[] {
     let offset = headerHeight;
@@ -47,6 +51,18 @@ export function createRowLayout(
     return cache.offsets;
   }
 
+  function findIndex(bulletId: string): number {
+    const rows = getRows();
+    if (indexCache?.rows !== rows) {
+      indexCache = { rows, indexes: new Map() };
+    }
+    const index =
+      indexCache.indexes.get(bulletId) ??
+      rows.findIndex(row => row.bulletId === bulletId);
+    indexCache.indexes.set(bulletId, index);
+    return index;
+  }
+
   return {
     setHeaderHeight: height => {
       headerHeight = height;
@@ -61,8 +77,9 @@ export function createRowLayout(
       }
     },
     getRowOffsets,
+    findIndex,
     findRowFrame: bulletId => {
-      const index = getRows().findIndex(row => row.bulletId === bulletId);
+      const index = bulletId === null ? -1 : findIndex(bulletId);
       const row = getRows()[index];
       const [top = 0, bottom = 0] = getRowOffsets().slice(index, index + 2);
       return row ? { row, top, bottom } : null;

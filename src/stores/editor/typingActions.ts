@@ -4,75 +4,73 @@ import {
   replaceTitleText,
   type TextEdit,
 } from '../../outline/textCommands';
-import type { Replacement } from '../../outline/textReplacement';
+import {
+  findReplacement,
+  getPreviousOffset,
+  rebaseReplacement,
+} from '../../outline/textReplacement';
 import { getFieldText } from '../../outline/traversal';
 import type { StoreDependencies } from '../storeDependencies';
 import { showPasteLimit } from './editorActions';
 import type { EditorSession } from './editorSession';
 import type { InputTracker } from './inputTracker';
 import {
+  createRange,
+  MAX_KEY_LENGTH,
   readChange,
-  resolveCaret,
-  shiftRedirects,
-  type NativeInput,
+  type Change,
 } from './nativeInput';
+import { redirectChange, type FieldReplacement } from './redirectChange';
 
 /** Android can report a Backspace this long after the change that it made. */
 const LATE_BACKSPACE_TIMEOUT_MS = 300;
-/** Removing more code units than this at once is its own undo step, not typing. */
-const MAX_TYPED_REMOVAL_LENGTH = 2;
 
 /** Turns the text events of the native inputs into edits. */
 export interface TypingActions {
   handleChange: (fieldId: string, text: string, caretOffset?: number) => void;
   handleReturn: (fieldId: string) => void;
-  /** For `onKeyPress`, which reports every Backspace wherever the caret is. */
-  handleBackspace: (fieldId: string) => void;
-  /** For a Backspace that is known to be at offset 0. */
+  /** For `onKeyPress`, which is the only event of a Backspace at offset 0. */
+  handleKeyPress: (fieldId: string, key: string) => void;
+  /** For a Backspace that the input of `fieldId` has received at offset 0. */
   deleteAtStart: (fieldId: string) => void;
 }
 
 export function createTypingActions(
   session: EditorSession,
-  { getInput }: InputTracker,
+  inputs: InputTracker,
   dependencies: StoreDependencies,
 ): TypingActions {
-  const { getCurrentTime } = dependencies.services;
   const { outline, store } = session;
-  let isDeletionExpected = false;
-  let unexpectedDeletionTime = -Infinity;
+  /** The last key press, until its change arrives. `isApplied` when it did not wait for that. */
+  let keyPress: { fieldId: string; key: string; isApplied: boolean } | null =
+    null;
+  let lateBackspaceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** `replacement` has the offsets of the native text. */
-  function prepareTextEdit(
-    input: NativeInput,
-    { start, end, text }: Replacement,
-  ): TextEdit | null {
-    const { fieldId, offset } = resolveCaret(input, start);
-    const { length } = getFieldText(outline, fieldId);
-    const replacement = {
-      start: Math.min(offset, length),
-      end: Math.min(offset + end - start, length),
-      text,
-    };
-    if (fieldId === outline.entry.id) {
+  function setExpectsLateBackspace(isExpected: boolean): void {
+    clearTimeout(lateBackspaceTimer);
+    lateBackspaceTimer = isExpected
+      ? setTimeout(
+          () => setExpectsLateBackspace(false),
+          LATE_BACKSPACE_TIMEOUT_MS,
+        )
+      : undefined;
+  }
+
+  function prepareTextEdit(replacement: FieldReplacement): TextEdit | null {
+    if (replacement.fieldId === outline.entry.id) {
       return replaceTitleText(outline, replacement);
     }
-    const node = outline.nodesById.get(fieldId);
+    const node = outline.nodesById.get(replacement.fieldId);
     return node ? replaceBulletText(outline, node, replacement) : null;
   }
 
-  function applyChange(input: NativeInput, replacement: Replacement): void {
-    const { start, end, text } = replacement;
-    const { fieldId } = resolveCaret(input, start);
-    const endCaret = resolveCaret(input, end);
-    const edit = prepareTextEdit(input, replacement);
-    shiftRedirects(input, replacement);
-
-    if (text === '' && endCaret.fieldId !== fieldId && endCaret.offset === 0) {
-      // Backspace right after Return, while the old input still has the focus.
-      session.runCommand(deleteBackward, endCaret.fieldId);
-      return;
-    }
+  /** `shownText` is given when the field's input has made the replacement itself. */
+  function replaceText(
+    replacement: FieldReplacement,
+    shownText?: string,
+  ): void {
+    const { fieldId, start, end, text } = replacement;
+    const edit = prepareTextEdit(replacement);
     if (!edit) {
       return;
     }
@@ -82,68 +80,132 @@ export function createTypingActions(
     const isTitle = fieldId === outline.entry.id;
     const isWithinField = (edit.bullets?.length ?? 0) === (isTitle ? 0 : 1);
     const editedText = isTitle ? edit.title : edit.bullets?.[0]?.text;
+    const isShown = shownText !== undefined && shownText === editedText;
     // Setting the selection would end a composition, so an input keeps its own caret.
     const keepsCaret =
-      isWithinField &&
-      (fieldId !== store.getState().focusedFieldId ||
-        (fieldId === input.fieldId && editedText === input.text));
+      isWithinField && (isShown || fieldId !== store.getState().focusedFieldId);
     const isTyping =
-      isWithinField && end - start - text.length <= MAX_TYPED_REMOVAL_LENGTH;
+      isWithinField && end - start - text.length <= MAX_KEY_LENGTH;
     session.applyEdit(
       keepsCaret ? { ...edit, caret: undefined } : edit,
       isTyping ? fieldId : undefined,
     );
   }
 
-  function deleteAtStart(fieldId: string): void {
-    const caret = resolveCaret(getInput(fieldId), 0);
-    if (caret.offset === 0) {
-      session.runCommand(deleteBackward, caret.fieldId);
+  function deleteBeforeCaret(inputFieldId: string): void {
+    const { fieldId, start, end } = inputs.getSelection(inputFieldId);
+    if (end === 0) {
+      session.runCommand(deleteBackward, fieldId);
+      return;
+    }
+    const text = getFieldText(outline, fieldId);
+    const offset = start < end ? start : getPreviousOffset(text, end);
+    replaceText({ fieldId, start: offset, end, text: '' });
+  }
+
+  function applyOwnChange(fieldId: string, change: Change): void {
+    const { text, selection } = inputs.getInput(fieldId);
+    const { text: baseText } = change.baseState;
+    const fieldText = getFieldText(outline, fieldId);
+    const replacement =
+      baseText === fieldText
+        ? change.replacement
+        : rebaseReplacement(
+            change.replacement,
+            findReplacement(baseText, fieldText),
+          );
+    if (fieldId === store.getState().focusedFieldId) {
+      inputs.setSelection(selection);
+    }
+    replaceText({ ...replacement, fieldId }, text);
+  }
+
+  function applyOutdatedChange(fieldId: string, change: Change): void {
+    const { text, selection } = inputs.getInput(fieldId);
+    const { replacement, baseCaretOffset } = change;
+    const { key = '', isApplied = false } = keyPress ?? {};
+    const isWordReplacement =
+      key.length > Math.max(replacement.text.length, MAX_KEY_LENGTH) &&
+      text.endsWith(key, selection.end);
+    const isBackspace =
+      replacement.text === '' && replacement.end === baseCaretOffset;
+
+    inputs.restoreCaret();
+    if (!isBackspace || isWordReplacement) {
+      redirectChange(outline, inputs.getSelection(fieldId), {
+        ...change,
+        fieldId,
+        isWordReplacement,
+      }).forEach(revision => replaceText(revision));
+    } else if (!isApplied) {
+      deleteBeforeCaret(fieldId);
+    }
+  }
+
+  function handleChange(
+    fieldId: string,
+    text: string,
+    caretOffset?: number,
+  ): void {
+    keyPress = keyPress?.fieldId === fieldId ? keyPress : null;
+    const key = keyPress?.key ?? null;
+    const input = inputs.getInput(fieldId);
+    const change = readChange(input, { text, caretOffset, key });
+    const { baseState, replacement } = change;
+    if (text === baseState.text) {
+      return;
+    }
+    const { focusedFieldId, caretRequest } = store.getState();
+    const isAnticipated = keyPress?.isApplied && replacement.text === '';
+    const isOutdated =
+      focusedFieldId === fieldId
+        ? change.isSuperseded || caretRequest !== null || isAnticipated
+        : inputs.isLosingFocus(fieldId);
+
+    const offset = caretOffset ?? replacement.start + replacement.text.length;
+    input.text = text;
+    input.selection = createRange(offset);
+    input.supersededStates = [];
+    if (isOutdated) {
+      applyOutdatedChange(fieldId, change);
+    } else {
+      applyOwnChange(fieldId, change);
+    }
+    keyPress = null;
+    setExpectsLateBackspace(
+      key === null && text.length < baseState.text.length,
+    );
+  }
+
+  function handleKeyPress(fieldId: string, key: string): void {
+    const isLate = lateBackspaceTimer !== undefined;
+    setExpectsLateBackspace(false);
+    // Android also reports a composed letter after its change.
+    if ((key === 'Backspace' && isLate) || key.length <= MAX_KEY_LENGTH) {
+      keyPress = null;
+      return;
+    }
+    // An outdated input may have its caret at offset 0, and then no change follows.
+    const isApplied = key === 'Backspace' && !inputs.isUpToDate(fieldId);
+    const isAtStart =
+      key === 'Backspace' && inputs.getSelection(fieldId).end === 0;
+    keyPress = isApplied || !isAtStart ? { fieldId, key, isApplied } : null;
+    if (isApplied || isAtStart) {
+      deleteBeforeCaret(fieldId);
     }
   }
 
   return {
-    handleChange: (fieldId, text, caretOffset) => {
-      const input = getInput(fieldId);
-      const time = getCurrentTime();
-      const replacement = readChange(input, { text, caretOffset, time });
-      if (replacement.start === replacement.end && replacement.text === '') {
-        return;
-      }
-      const isDeletion = text.length < input.text.length;
-      unexpectedDeletionTime =
-        isDeletion && !isDeletionExpected ? time : -Infinity;
-      isDeletionExpected = false;
-
-      const offset = caretOffset ?? replacement.start + replacement.text.length;
-      input.text = text;
-      input.selection = { start: offset, end: offset };
-      input.supersededTexts = [];
-      if (input.redirects.length > 0) {
-        store.setState({ retainedText: { fieldId, text } });
-      }
-      applyChange(input, replacement);
-    },
-
+    handleChange,
+    handleKeyPress,
     handleReturn: fieldId => {
-      const input = getInput(fieldId);
-      const replacement = { ...input.selection, text: '\n' };
-      session.applyEdit(prepareTextEdit(input, replacement));
+      keyPress = null;
+      setExpectsLateBackspace(false);
+      replaceText({ ...inputs.getSelection(fieldId), text: '\n' });
     },
-
-    handleBackspace: fieldId => {
-      const isLate =
-        getCurrentTime() - unexpectedDeletionTime < LATE_BACKSPACE_TIMEOUT_MS;
-      unexpectedDeletionTime = -Infinity;
-      if (isLate) {
-        return;
-      }
-      isDeletionExpected = getInput(fieldId).selection.end > 0;
-      if (!isDeletionExpected) {
-        deleteAtStart(fieldId);
-      }
-    },
-
-    deleteAtStart,
+    deleteAtStart: fieldId =>
+      inputs.isUpToDate(fieldId)
+        ? session.runCommand(deleteBackward, fieldId)
+        : deleteBeforeCaret(fieldId),
   };
 }

@@ -26,7 +26,7 @@ export default function DragArea({
   const editor = useEditor();
   const { services } = useAppStores();
   const { showBulletMenu } = useBulletMenu();
-  const { scrollOffset } = viewport;
+  const scrollOffset = viewport.sharedScrollOffset;
   const undraggableAreas = useUndraggableAreas(viewport);
   const fingerY = useSharedValue(0);
   const dropLine = useSharedValue<DropLine | null>(null);

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import type { Row } from '../../../outline/visibleRows';
@@ -24,6 +26,8 @@ import { GLYPH_SIZE, INDENT_WIDTH } from '../rowMetrics';
 import type { DropLine } from './dragSession';
 
 const LINE_HEIGHT = 3;
+/** A moving row floats this far above the finger, clear of both the finger and the drop line. */
+const CARD_ELEVATION = GLYPH_SIZE + SPACE.xs;
 
 interface DragOverlayProps {
   fingerY: SharedValue<number>;
@@ -45,9 +49,13 @@ function LiftedRow({
   const indentStyle = useAnimatedStyle(() => ({
     width: (dropLine.get()?.depth ?? depth) * INDENT_WIDTH,
   }));
-  const cardStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: fingerY.get() - GLYPH_SIZE / 2 }],
-  }));
+  const elevation = useDerivedValue(() =>
+    withTiming(dropLine.get() ? CARD_ELEVATION : 0, { duration: 120 }),
+  );
+  const cardStyle = useAnimatedStyle(() => {
+    const y = fingerY.get() - GLYPH_SIZE / 2 - elevation.get();
+    return { transform: [{ translateY: Math.max(y, 0) }] };
+  });
   const lineStyle = useAnimatedStyle(() => {
     const line = dropLine.get();
     const y = (line?.y ?? 0) - scrollOffset.get() - LINE_HEIGHT / 2;
@@ -56,6 +64,10 @@ function LiftedRow({
 
   return (
     <DirectionView direction={direction} style={styles.overlay}>
+      <Animated.View testID="drop-line" style={[styles.layer, lineStyle]}>
+        <Animated.View testID="drop-indent" style={indentStyle} />
+        <View style={styles.line} />
+      </Animated.View>
       <Animated.View testID="lifted-row" style={[styles.layer, cardStyle]}>
         <Animated.View style={indentStyle} />
         <View style={styles.card}>
@@ -67,10 +79,6 @@ function LiftedRow({
             <Badge text={t('common.number', { value: hiddenCount })} />
           )}
         </View>
-      </Animated.View>
-      <Animated.View testID="drop-line" style={[styles.layer, lineStyle]}>
-        <Animated.View testID="drop-indent" style={indentStyle} />
-        <View style={styles.line} />
       </Animated.View>
     </DirectionView>
   );

@@ -13,6 +13,8 @@ import { INDENT_WIDTH } from '../rowMetrics';
 const MOVEMENT_THRESHOLD = 8;
 const AUTO_SCROLL_EDGE_HEIGHT = 88;
 const MAX_AUTO_SCROLL_POINTS_PER_MS = 1;
+/** A stalled frame must not make the list jump. */
+const MAX_FRAME_DURATION_MS = 100;
 
 /** In the coordinates of the list's viewport. */
 export interface Point {
@@ -46,12 +48,12 @@ export function getAutoScrollSpeed(y: number, viewportHeight: number): number {
 /** Lifts the row at `startPoint`. Null when there is none. */
 export function startDragSession(
   editor: Editor,
-  { layout, scrollOffset, scrollTo, getSize }: ListViewport,
+  { layout, getScrollOffset, scrollTo, getSize }: ListViewport,
   startPoint: Point,
   showDropLine: (line: DropLine | null) => void,
 ): DragSession | null {
   const { outline, getRows } = editor;
-  const startY = startPoint.y + scrollOffset.get();
+  const startY = startPoint.y + getScrollOffset();
   const row = getRows()[findRowIndex(layout.getRowOffsets(), startY)];
   const node = row && outline.nodesById.get(row.bulletId);
   if (!row || !node) {
@@ -63,26 +65,35 @@ export function startDragSession(
   let point = startPoint;
   let hasMoved = false;
   let previousFrameTime = Date.now();
+  // Scroll events lag behind scrollTo, so continuing from their offset would stutter.
+  let autoScrollOffset: number | null = null;
 
   function findTarget(): DropTarget | null {
     return findDropTarget(outline, {
       rows: getRows(),
       rowOffsets: layout.getRowOffsets(),
-      y: point.y + scrollOffset.get(),
+      y: point.y + getScrollOffset(),
       preferredDepth:
         startDepth + Math.round((point.x - startPoint.x) / indentStep),
       maxDepth,
     });
   }
 
+  function scrollNearEdge(elapsedMs: number): void {
+    const speed = getAutoScrollSpeed(point.y, getSize().height);
+    if (speed === 0) {
+      autoScrollOffset = null;
+      return;
+    }
+    scrollTo((autoScrollOffset ?? getScrollOffset()) + speed * elapsedMs);
+    autoScrollOffset = getScrollOffset();
+  }
+
   function handleFrame(): void {
     const elapsedMs = Date.now() - previousFrameTime;
     previousFrameTime += elapsedMs;
     if (hasMoved) {
-      const speed = getAutoScrollSpeed(point.y, getSize().height);
-      if (speed !== 0) {
-        scrollTo(scrollOffset.get() + speed * elapsedMs);
-      }
+      scrollNearEdge(Math.min(elapsedMs, MAX_FRAME_DURATION_MS));
       const target = findTarget();
       showDropLine(
         target && {

@@ -13,12 +13,12 @@ import type { Point } from './dragSession';
 /** Dropped text lands in the nearest gap, at the depth of the row under the drop point. */
 export function findTextDropPosition(
   { outline, getRows }: Editor,
-  { layout, scrollOffset }: ListViewport,
+  { layout, getScrollOffset }: ListViewport,
   point: Point,
 ): Position {
   const rows = getRows();
   const rowOffsets = layout.getRowOffsets();
-  const y = point.y + scrollOffset.get();
+  const y = point.y + getScrollOffset();
   const target = findDropTarget(outline, {
     rows,
     rowOffsets,
