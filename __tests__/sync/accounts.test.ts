@@ -162,6 +162,26 @@ describe('another account', () => {
     ]);
   });
 
+  it('gets an untitled entry for a bullet whose entry had not arrived', async () => {
+    const { appA, entryId } = await createSyncedApps('- x');
+    appA.device.sqlite.run('DELETE FROM entries');
+
+    await signIn(appA, OTHER_EMAIL);
+
+    expect(await readOutline(appA, entryId)).toBe('- x');
+  });
+
+  it('receives no file before the first pull succeeds', async () => {
+    const { server, appA, entryId } = await createSyncedApps();
+    await addPhoto(appA, entryId, 'x');
+    server.addFault({ type: 'refuse', route: 'POST /sync/pull' });
+
+    await signIn(appA, OTHER_EMAIL);
+    await waitForPendingWork();
+
+    expect(countRequests(server, 'PUT /media')).toBe(0);
+  });
+
   it('receives nothing from a pull that was running at the sign-out', async () => {
     const { server, appA, appB, entryId } = await createSyncedApps();
     await replaceText(appB, entryId, 'x', 'edited');

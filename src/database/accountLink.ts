@@ -8,6 +8,12 @@ import {
 } from './photoTransfers';
 import { buildEpochStatement } from './syncCursors';
 
+/** A pull can deliver a bullet before its entry, which after a reset may never arrive. */
+const INSERT_MISSING_ENTRIES = `INSERT INTO entries
+  (id, createdAt, updatedAt, title, pinned, deleted, purged, syncState, ownerId)
+  SELECT entryId, min(updatedAt), min(updatedAt), '', 0, 0, 0, 'pending', (SELECT ownerId FROM device)
+  FROM bullets WHERE NOT deleted AND entryId NOT IN (SELECT id FROM entries) GROUP BY entryId`;
+
 interface AccountLink {
   /** Null while the device is signed out. */
   ownerId: string | null;
@@ -52,6 +58,7 @@ export async function prepareSyncReset(
       ...COLLECTIONS.map(collection => ({
         sql: `UPDATE ${collection} SET syncState = 'pending', baseRecord = NULL, syncedAt = NULL`,
       })),
+      { sql: INSERT_MISSING_ENTRIES },
       { sql: 'DELETE FROM syncCursors' },
       buildEpochStatement(null),
     ],

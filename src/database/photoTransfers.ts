@@ -13,7 +13,10 @@ export interface PhotoUpload {
   localUri: string;
 }
 
-/** Includes an upload that a restart left in the state `uploading`. */
+/**
+ * Includes an upload that a restart left in the state `uploading`. None starts before
+ * `syncEpoch` is known, because a server restore that lost the file would go unnoticed.
+ */
 export async function selectNextUpload(
   runQuery: RunQuery,
   excludedIds: string[],
@@ -21,6 +24,7 @@ export async function selectNextUpload(
   const [upload] = await runQuery<PhotoUpload>(
     `SELECT id, localUri FROM photos
      WHERE ${NEEDS_UPLOAD} AND uploadState IN ('none', 'queued', 'uploading')
+     AND (SELECT syncEpoch FROM device) IS NOT NULL
      AND id NOT IN (SELECT value FROM json_each(?)) LIMIT 1`,
     [JSON.stringify(excludedIds)],
   );

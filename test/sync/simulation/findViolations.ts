@@ -51,6 +51,11 @@ export async function findViolations(
   const hasFile = (localUri: string | null) =>
     localUri !== null &&
     files.has(resolveLocalUri(services.fileSystem, localUri));
+  const undeletedWords = ledger.listUndeletedWords();
+  // A deleted photo can return without its file, if the server has lost the last copy.
+  const isFileExpected = (photoId: string) =>
+    undeletedWords.includes(photoId) ||
+    server.getMediaFile(state.tokens!.userId, photoId) !== undefined;
 
   return [
     ...(unsentCount > 0 ? [`unsent records: ${unsentCount}`] : []),
@@ -65,12 +70,12 @@ export async function findViolations(
       .filter(({ id, text }) => text.trim() !== '' && !reachableIds.has(id))
       .map(({ id }) => `unreachable bullet: ${id}`),
     ...records.photos
-      .filter(
-        ({ id, localUri }) => !reachableWords.has(id) || !hasFile(localUri),
-      )
+      .filter(({ id, localUri }) => isFileExpected(id) && !hasFile(localUri))
+      .map(({ id }) => `missing file: ${id}`),
+    ...records.photos
+      .filter(({ id }) => !reachableWords.has(id))
       .map(({ id }) => `unreachable photo: ${id}`),
-    ...ledger
-      .listUndeletedWords()
+    ...undeletedWords
       .filter(word => !reachableWords.has(word))
       .map(word => `lost word: ${word}`),
   ];

@@ -168,13 +168,11 @@ export function runSimulation(
   const random = createRandom(seed);
   const createUuid = uuid.v4;
   installFakeClock();
-  const uuidSpy = jest
-    .spyOn(uuid, 'v4')
-    .mockImplementation(() =>
-      createUuid({
-        random: Array.from({ length: 16 }, () => random.pickIndex(256)),
-      }),
-    );
+  const uuidSpy = jest.spyOn(uuid, 'v4').mockImplementation(() =>
+    createUuid({
+      random: Array.from({ length: 16 }, () => random.pickIndex(256)),
+    }),
+  );
   return simulateDevices(random, configureDevice).finally(() =>
     uuidSpy.mockRestore(),
   );
