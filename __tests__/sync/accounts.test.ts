@@ -131,6 +131,15 @@ describe('signing out', () => {
     expect(await readOutline(appA, entryId)).toBe('- unsent\n- y');
   });
 
+  it('removes nothing when another device has deleted the account', async () => {
+    const { appA, appB } = await createSyncedApps();
+    await appB.account.getState().deleteAccount();
+
+    await appA.account.getState().syncAndRemoveData(jest.fn());
+
+    await expectSignedOutWithEntry(appA);
+  });
+
   it('stays signed in when the removal fails', async () => {
     const { appA } = await createSyncedApps();
     jest

@@ -137,7 +137,7 @@ export function createAccountStore(
     }
   }
 
-  /** Waits for a launch, sign-in or sign-out that is in progress. */
+  /** Waits for a launch, sign-in or sign-out that is in progress. Rejects when signed out. */
   function getSession(): Promise<SyncSession> {
     return enqueueTask(() =>
       session
@@ -192,7 +192,9 @@ export function createAccountStore(
       runAction('signOut', () => enqueueTask(() => endSession(localData))),
     syncAndRemoveData: onUnsent =>
       runAction('signOut', async () => {
-        await session?.syncNow();
+        await (await getSession()).syncNow();
+        // Rejects if the sync ended the session, as when another device deleted the account.
+        await getSession();
         await database.flushChanges();
         const counts = await database.runRead(selectUnsentCounts);
         if (counts.changeCount + counts.photoCount > 0) {
