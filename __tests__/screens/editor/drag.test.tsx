@@ -92,7 +92,7 @@ it('shows the drop position and depth with a line', async () => {
     opacity: 1,
     transform: [{ translateY: getRowTop(2) - 1.5 }],
   });
-  expect(getAnimatedStyle(screen.getByTestId('drop-indent')).width).toBe(40);
+  expect(getAnimatedStyle(screen.getByTestId('lifted-indent')).width).toBe(40);
 });
 
 it('never nests a bullet under itself', async () => {

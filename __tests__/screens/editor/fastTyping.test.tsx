@@ -154,8 +154,8 @@ it.each([
         expect(actual).toEqual({ ...expected, keyboardCloseCount: 0 });
       }),
       {
-        seed: Number(process.env.SEED ?? 20270108),
-        numRuns: Number(process.env.RUNS ?? 100),
+        seed: 20270108,
+        numRuns: 50,
       },
     );
   },

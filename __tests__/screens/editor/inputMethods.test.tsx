@@ -128,6 +128,16 @@ describe.each([
   });
 });
 
+it('ignores the autocorrection of a word that spans a Return', async () => {
+  await startTyping('tea');
+
+  [...'\nx'].forEach(queueKey);
+  queueRevision(4, 'text');
+  await advanceTime();
+
+  expect(readRows()).toEqual(['first', 'tea', 'x']);
+});
+
 it('saves an autocorrection that comes with the blur after Done', async () => {
   await startTyping('teh');
   const input = getFocusedInput();
@@ -204,6 +214,18 @@ describe('with lagging JavaScript', () => {
       expect(readCaret()).toBe(expectedCaret);
     },
   );
+
+  it('each Return that arrives as text at offset 0 adds a bullet', async () => {
+    await renderEditor('A');
+    await tapText('A', 0);
+    queueRevision(0, '\n');
+    queueRevision(0, '\n');
+    await advanceTime();
+
+    await insertText('\n');
+
+    expect(readRows()).toEqual(['', '', '', 'A']);
+  });
 
   it('keys that reach the input of a joined bullet are kept', async () => {
     await renderEditor('A\nB');

@@ -24,8 +24,8 @@ export interface NativeInput extends InputState {
 export interface ChangeEvent {
   text: string;
   caretOffset?: number;
-  /** The key press that announced this change, if one did. */
-  key: string | null;
+  /** The last key press since the previous change, or an empty string. */
+  key: string;
 }
 
 export interface Change {
@@ -83,14 +83,15 @@ function getCost(change: Change, event: ChangeEvent): number {
   const removedLength = isSameRange(replacement, baseState.selection)
     ? 0
     : end - start;
-  const matchesKey = (text === '') === (event.key === 'Backspace');
-  const matchesCaret = baseCaretOffset === baseState.selection.end;
-  return (
-    removedLength +
-    text.length +
-    (matchesKey ? 0 : 0.5) +
-    (matchesCaret ? 0 : 0.25)
-  );
+  const matchesKey = (text || 'Backspace') === event.key;
+  const isAtCaret = end === baseCaretOffset && end === baseState.selection.end;
+  // Backspace and Return are pressed repeatedly. A letter only ties with them by coincidence.
+  const isRepeatableKey = text === '' || text === '\n';
+  const penalty =
+    (matchesKey ? 0 : 0.4) +
+    (isAtCaret ? 0 : 0.2) +
+    (isRepeatableKey ? 0 : 0.1);
+  return removedLength + text.length + penalty;
 }
 
 /** The likeliest edit behind `event`, among the states that `input` may have been in. */

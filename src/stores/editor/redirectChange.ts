@@ -1,12 +1,9 @@
 import { LINE_BREAKS } from '../../outline/parseLines';
-import {
-  findReplacement,
-  type Replacement,
-} from '../../outline/textReplacement';
+import type { Replacement } from '../../outline/textReplacement';
 import { getFieldText } from '../../outline/traversal';
 import type { Outline } from '../../outline/types';
 import type { FieldSelection } from './inputTracker';
-import type { Change } from './nativeInput';
+import { isSameRange, type Change } from './nativeInput';
 
 export interface FieldReplacement extends Replacement {
   fieldId: string;
@@ -41,6 +38,9 @@ export function redirectChange(
   change: OutdatedChange,
 ): FieldReplacement[] {
   const { fieldId, baseState, replacement, isWordReplacement } = change;
+  if (!isWordReplacement && isSameRange(replacement, baseState.selection)) {
+    return [{ ...selection, text: replacement.text }];
+  }
   const { start } = replacement;
   const end = Math.max(replacement.end, change.baseCaretOffset);
   const previousText = baseState.text.slice(start, end);
@@ -69,7 +69,11 @@ export function redirectChange(
     (isWordReplacement ? ownRevision : null) ??
     reviseTextBefore(outline, selection, previousText, text) ??
     ownRevision;
-  // With the revised text gone, only what the keyboard has added is kept.
-  const addedText = findReplacement(previousText, text).text;
-  return [revision ?? { ...selection, text: addedText }];
+  if (revision) {
+    return [revision];
+  }
+  // A sync has replaced the revised text, or the keyboard took two bullets for one word.
+  return fieldId === selection.fieldId
+    ? [{ ...selection, text: replacement.text }]
+    : [];
 }

@@ -148,7 +148,7 @@ export function createTypingActions(
     caretOffset?: number,
   ): void {
     keyPress = keyPress?.fieldId === fieldId ? keyPress : null;
-    const key = keyPress?.key ?? null;
+    const key = keyPress?.key ?? '';
     const input = inputs.getInput(fieldId);
     const change = readChange(input, { text, caretOffset, key });
     const { baseState, replacement } = change;
@@ -172,16 +172,18 @@ export function createTypingActions(
       applyOwnChange(fieldId, change);
     }
     keyPress = null;
+    // A letter that the change lacks is the late key press of the previous change.
+    const hadKeyPress =
+      key.length > MAX_KEY_LENGTH || (key !== '' && key === replacement.text);
     setExpectsLateBackspace(
-      key === null && text.length < baseState.text.length,
+      !hadKeyPress && text.length < baseState.text.length,
     );
   }
 
   function handleKeyPress(fieldId: string, key: string): void {
     const isLate = lateBackspaceTimer !== undefined;
     setExpectsLateBackspace(false);
-    // Android also reports a composed letter after its change.
-    if ((key === 'Backspace' && isLate) || key.length <= MAX_KEY_LENGTH) {
+    if (key === 'Backspace' && isLate) {
       keyPress = null;
       return;
     }

@@ -65,11 +65,11 @@ function LiftedRow({
   return (
     <DirectionView direction={direction} style={styles.overlay}>
       <Animated.View testID="drop-line" style={[styles.layer, lineStyle]}>
-        <Animated.View testID="drop-indent" style={indentStyle} />
+        <Animated.View style={indentStyle} />
         <View style={styles.line} />
       </Animated.View>
       <Animated.View testID="lifted-row" style={[styles.layer, cardStyle]}>
-        <Animated.View style={indentStyle} />
+        <Animated.View testID="lifted-indent" style={indentStyle} />
         <View style={styles.card}>
           <BulletGlyph hasChildren={hasChildren} isCollapsed={hasChildren} />
           <AppText variant="bullet" numberOfLines={1} style={styles.text}>
