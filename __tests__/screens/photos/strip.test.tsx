@@ -12,6 +12,7 @@ import {
   renderPhotoEditor,
 } from '../../../test/photos/renderPhotoEditor';
 import { renderStrip } from '../../../test/photos/renderStrip';
+import { storePhotos } from '../../../test/photos/storePhotos';
 import { getRow } from '../../../test/screen/editorRows';
 import { moveFocus } from '../../../test/screen/FakeTextInput';
 import { readCaret, tapInput, typeKeys } from '../../../test/screen/keyboard';
@@ -22,6 +23,8 @@ import {
   renderEditor,
   sendEvent,
 } from '../../../test/screen/renderApp';
+import { storeEntry } from '../../../test/storeEntry';
+import { createTestDevice } from '../../../test/testDevice';
 
 function focusFence(caretOffset?: number) {
   return tapInput(screen.getByDisplayValue('fence'), caretOffset);
@@ -221,4 +224,17 @@ describe('thumbnails', () => {
       'Notes\n• gate\n• fence [photo] [photo]',
     );
   });
+});
+
+it('renders only the thumbnails near the screen in an entry with 500 photos', async () => {
+  const device = await createTestDevice();
+  const { bullets } = await storeEntry(device, 'Notes', '- day\n'.repeat(50));
+  for (const bullet of bullets) {
+    await storePhotos(device, bullet, Array(10).fill({}));
+  }
+  await renderApp(device);
+
+  await sendEvent(screen.getByText('Notes'), 'press');
+
+  expect(listThumbnails()).toHaveLength(70);
 });

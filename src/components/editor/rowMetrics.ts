@@ -2,6 +2,7 @@ import { Dimensions } from 'react-native';
 import { getFieldText, getPhotos } from '../../outline/traversal';
 import type { Outline } from '../../outline/types';
 import type { Row } from '../../outline/visibleRows';
+import { THUMBNAIL_HEIGHT } from '../../photos/photoSizes';
 import { COLUMN_STYLE, SPACE, TEXT_STYLES } from '../../theme/tokens';
 
 export const INDENT_WIDTH = 20;
@@ -14,7 +15,7 @@ export const TEXT_PADDING = (GLYPH_SIZE - TEXT_STYLES.bullet.lineHeight) / 2;
 export const LONG_PRESS_DELAY_MS = 300;
 
 const AVERAGE_CHARACTER_WIDTH = 8.4;
-const PHOTO_STRIP_HEIGHT = 80;
+const AVERAGE_THUMBNAIL_WIDTH = 96;
 
 /** The height of a row's first line, beside which its glyph and badge are centred. */
 export function getFirstLineHeight(fontScale: number): number {
@@ -40,11 +41,17 @@ export function createRowHeightEstimator(
     const lineLength = textWidth / (AVERAGE_CHARACTER_WIDTH * fontScale);
     const lineCount =
       Math.ceil(getFieldText(outline, bulletId).length / lineLength) || 1;
-    const hasPhotos = getPhotos(outline, bulletId).length > 0;
+    const photosPerLine = Math.max(
+      Math.floor(textWidth / AVERAGE_THUMBNAIL_WIDTH),
+      1,
+    );
+    const photoLineCount = Math.ceil(
+      getPhotos(outline, bulletId).length / photosPerLine,
+    );
     return (
       lineCount * TEXT_STYLES.bullet.lineHeight * fontScale +
       2 * TEXT_PADDING +
-      (hasPhotos ? PHOTO_STRIP_HEIGHT : 0)
+      photoLineCount * (THUMBNAIL_HEIGHT + SPACE.sm)
     );
   };
 }

@@ -1,10 +1,10 @@
 import { findRowIndex } from '../../outline/dropTarget';
 import type { Row } from '../../outline/visibleRows';
 
-/** How many rows beyond each edge of the viewport are rendered. */
-const OVERSCAN_ROW_COUNT = 28;
-/** The window moves by this many rows at a time, so that scrolling does not render on every frame. */
-const STEP_ROW_COUNT = 8;
+/** How far beyond each edge of the viewport rows, and their thumbnails, are rendered. */
+const OVERSCAN_HEIGHT = 1200;
+/** The window moves by this distance at a time, so that scrolling does not render on every frame. */
+const STEP_HEIGHT = 360;
 
 export interface WindowRow {
   row: Row;
@@ -32,13 +32,18 @@ export interface RowWindowRequest {
 
 function listIndexes(request: RowWindowRequest): number[] {
   const { rows, rowOffsets, viewportTop, viewportBottom, pinnedIds } = request;
-  const getEdgeIndex = (y: number, overscan: number): number => {
-    const step = (findRowIndex(rowOffsets, y) + overscan) / STEP_ROW_COUNT;
-    const index = Math.ceil(step) * STEP_ROW_COUNT;
-    return Math.min(Math.max(index, 0), rows.length);
-  };
-  const start = getEdgeIndex(viewportTop, -OVERSCAN_ROW_COUNT);
-  const end = getEdgeIndex(viewportBottom, OVERSCAN_ROW_COUNT);
+  const findEdgeIndex = (y: number): number =>
+    Math.max(
+      findRowIndex(rowOffsets, Math.ceil(y / STEP_HEIGHT) * STEP_HEIGHT),
+      0,
+    );
+  // Right after a collapse, the viewport can be below the last row.
+  const top = Math.min(viewportTop, rowOffsets[rows.length]!);
+  const start = findEdgeIndex(top - OVERSCAN_HEIGHT);
+  const end = Math.min(
+    findEdgeIndex(viewportBottom + OVERSCAN_HEIGHT) + 1,
+    rows.length,
+  );
   const indexes = new Set([
     ...Array.from({ length: end - start }, (_, index) => start + index),
     ...pinnedIds.map(request.findIndex),
