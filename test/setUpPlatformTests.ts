@@ -23,4 +23,16 @@ jest.mock(
   () => jest.requireActual('./screen/FakeTextInput').nativeComponentModule,
 );
 
+// With a global Buffer, the library takes Expo's UTF-8-only TextDecoder for Node's. Hermes has no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  let encoding;
+  Object.assign(globalThis, { Buffer: undefined });
+  jest.isolateModules(() => {
+    encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  });
+  Object.assign(globalThis, { Buffer });
+  return encoding;
+});
+
 setUpTests();

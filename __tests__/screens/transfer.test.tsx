@@ -15,18 +15,6 @@ import {
 import { storeEntry } from '../../test/storeEntry';
 import { createTestDevice, type TestDevice } from '../../test/testDevice';
 
-// With a global Buffer, the library takes Expo's UTF-8-only TextDecoder for Node's. Hermes has no Buffer.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const { Buffer } = globalThis;
-  let encoding;
-  Object.assign(globalThis, { Buffer: undefined });
-  jest.isolateModules(() => {
-    encoding = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  });
-  Object.assign(globalThis, { Buffer });
-  return encoding;
-});
-
 const JOB_DURATION_MS = 100;
 
 async function renderSettings(existingDevice?: TestDevice) {

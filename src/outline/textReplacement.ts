@@ -1,3 +1,5 @@
+import { isInsideSurrogatePair } from '../utils/findGraphemeBoundary';
+
 export interface TextRange {
   start: number;
   end: number;
@@ -36,10 +38,6 @@ function countCommonSuffix(first: string, second: string): number {
     length += 1;
   }
   return length;
-}
-
-function isInsideSurrogatePair(text: string, offset: number): boolean {
-  return (text.codePointAt(offset - 1) ?? 0) > 0xffff;
 }
 
 /** The offset of the code point that ends at `offset`. */

@@ -72,7 +72,8 @@ export function createOpenEditors(
   /** A bullet that another device moved into the entry has photos that are already stored. */
   function loadPhotos(session: EditorSession, bulletIds: string[]): void {
     void database.runRead(async runQuery => {
-      const photos = await selectBulletPhotos(runQuery, bulletIds);
+      const storedPhotos = await selectBulletPhotos(runQuery, bulletIds);
+      const photos = [...storedPhotos, ...database.listUnsavedRecords().photos];
       session.receiveRecords(createRecordSet({ photos }));
     });
   }
