@@ -12,6 +12,11 @@ import {
   findNode,
   formatOutline,
 } from '../../test/buildOutline';
+import {
+  EVERY_DEPTH,
+  findBulletId,
+  formatDepths,
+} from '../../test/outline/commands';
 
 const ROW_HEIGHT = 10;
 
@@ -66,17 +71,14 @@ it.each([
 });
 
 it('offers no gap in which a descendant would pass depth 8', () => {
-  const lines = [...'012345678'].map(
-    (text, depth) => '  '.repeat(depth) + text,
-  );
-  const outline = buildOutline([...lines, 'X', '  X1'].join('\n'));
+  const outline = buildOutline(`${formatDepths(...EVERY_DEPTH)}\nX\n  X1`);
 
   expect(dropBullet(outline, 8 * ROW_HEIGHT, 8)).toBeNull();
 });
 
 it('stays inside the zoomed bullet', () => {
   const outline = buildOutline('A\n  B\n  X');
-  outline.view.zoomedBulletId = findNode(outline, 'A').bullet.id;
+  outline.view.zoomedBulletId = findBulletId(outline, 'A');
 
   expect(dropBullet(outline, -50, -1)).toBe('- A\n  - X\n  - B');
 });

@@ -12,12 +12,12 @@ import {
   selectInAlbum,
 } from '../../test/photos/album';
 import {
-  flushPromises,
   openPhotoEditor,
   readStoredLabels,
   selectLivePhotos,
 } from '../../test/photos/openPhotoEditor';
 import { storeEntry } from '../../test/storeEntry';
+import { waitForPendingWork } from '../../test/sync/testClock';
 import { encodeTestImage } from '../../test/testImages';
 
 /** Opens an entry whose bullet has `files` in progress until `finishImport` is called. */
@@ -27,7 +27,7 @@ async function startPausedImport(files) {
   await context.addPhotos(files);
   const finishImport = () => {
     resumeDecoding();
-    return flushPromises();
+    return waitForPendingWork();
   };
   return { ...context, finishImport };
 }

@@ -10,26 +10,25 @@ import {
   pauseDecoding,
 } from '../../test/photos/album';
 import {
-  flushPromises,
   openPhotoEditor,
   selectLivePhotos,
 } from '../../test/photos/openPhotoEditor';
+import {
+  advanceClock,
+  installFakeClock,
+  waitForPendingWork,
+} from '../../test/sync/testClock';
 import { encodeTestImage } from '../../test/testImages';
 
 const ORPHAN_PATH = '/documents/photos/orphan.jpg';
 const JPEG_BYTES = encodeTestImage(CAMERA_IMAGE);
-
-async function advanceTime(durationMs = CLEAN_UP_DELAY_MS) {
-  await jest.advanceTimersByTimeAsync(durationMs);
-  await flushPromises();
-}
 
 /** An open entry with one photo, after the clean-up that follows launch. */
 async function openEntryWithPhoto() {
   const context = await openPhotoEditor();
   context.stores.photos.getState().startCleanUp();
   await context.addPhotos([CAMERA_IMAGE]);
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
   const [photo] = await selectLivePhotos(context.device);
   return { ...context, photo };
 }
@@ -37,7 +36,7 @@ async function openEntryWithPhoto() {
 async function closeEntryWithDeletedPhoto() {
   const context = await openEntryWithPhoto();
   context.editor.applyEdit(deletePhoto(context.photo.id));
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
   context.editor.close();
   return context;
 }
@@ -48,17 +47,15 @@ async function launchWithOrphanFile() {
   return { device, stopCleanUp: stores.photos.getState().startCleanUp() };
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-});
+beforeEach(installFakeClock);
 
 it('deletes a file with no record only after the start-up delay', async () => {
   const { device } = await launchWithOrphanFile();
 
-  await advanceTime(CLEAN_UP_DELAY_MS - 1);
+  await advanceClock(CLEAN_UP_DELAY_MS - 1);
   expect(listFilePaths(device)).toEqual([ORPHAN_PATH]);
 
-  await advanceTime(1);
+  await advanceClock(1);
   expect(listFilePaths(device)).toEqual([]);
 });
 
@@ -67,7 +64,7 @@ it('deletes nothing once it is stopped', async () => {
 
   stopCleanUp();
   device.setForeground(true);
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(listFilePaths(device)).toEqual([ORPHAN_PATH]);
 });
@@ -77,10 +74,10 @@ it('repeats a failed run when the app returns to the foreground', async () => {
   jest
     .spyOn(device.services.fileSystem, 'deletePath')
     .mockRejectedValueOnce(new Error('EIO'));
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   device.setForeground(true);
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(listFilePaths(device)).toEqual([]);
 });
@@ -104,7 +101,7 @@ it.each([
 
   await removePhoto(context);
   device.setForeground(true);
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(listFilePaths(device)).toEqual(listExpectedPaths([photo]));
 });
@@ -112,7 +109,7 @@ it.each([
 it('deletes the files of a deleted photo once its entry is closed', async () => {
   const { device } = await closeEntryWithDeletedPhoto();
 
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(listFilePaths(device)).toEqual([]);
 });
@@ -123,7 +120,7 @@ it('clears the localUri of a tombstone, and no other field', async () => {
     selectRecordsById(device.connection.runQuery, 'photos', [photo.id]);
   const [tombstone] = await selectPhotos();
 
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(await selectPhotos()).toEqual([{ ...tombstone, localUri: null }]);
 });
@@ -135,7 +132,7 @@ it('deletes the files of a photo that is deleted outside the Editor', async () =
   stores.database.saveChanges({
     photos: [{ before: photo, after: { ...photo, deleted: true } }],
   });
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(listFilePaths(device)).toEqual([]);
 });
@@ -144,7 +141,7 @@ it('keeps restored files whose record is still a tombstone', async () => {
   const { device, photo } = await closeEntryWithDeletedPhoto();
 
   await storePhotoBytes(device.services, photo.id, JPEG_BYTES);
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(listFilePaths(device)).toEqual(listExpectedPaths([photo]));
 });
@@ -155,9 +152,9 @@ it('waits for a download in progress and keeps its files', async () => {
   const resumeDecoding = pauseDecoding(device);
   void storePhotoBytes(device.services, id, JPEG_BYTES);
 
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
   resumeDecoding();
-  await flushPromises();
+  await waitForPendingWork();
 
   expect(listFilePaths(device)).toEqual(listExpectedPaths([{ id }]));
 });
@@ -172,7 +169,7 @@ it('keeps a photo that is restored and closed while the query runs', async () =>
     return runQuery(sql);
   });
 
-  await advanceTime();
+  await advanceClock(CLEAN_UP_DELAY_MS);
 
   expect(await selectLivePhotos(device)).toMatchObject([
     { localUri: photo.localUri },

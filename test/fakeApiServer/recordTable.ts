@@ -4,6 +4,7 @@ import {
   TARGET_PAGE_BYTES,
 } from '../../protocol/limits';
 import type { Collection, SyncedRecordTypes } from '../../protocol/records';
+import { findPartitionIndex } from '../../src/utils/findPartitionIndex';
 
 interface StoredVersion {
   readonly record: SyncedRecordTypes[Collection];
@@ -56,19 +57,12 @@ export function pushRecords(
   return acceptedIds;
 }
 
-/** Binary search for the first version later than `sinceMs`. */
+/** The index of the first version later than `sinceMs`. */
 function findStartIndex(versionLog: StoredVersion[], sinceMs: number): number {
-  let lowIndex = 0;
-  let highIndex = versionLog.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (versionLog[middleIndex]!.serverUpdatedAtMs > sinceMs) {
-      highIndex = middleIndex;
-    } else {
-      lowIndex = middleIndex + 1;
-    }
-  }
-  return lowIndex;
+  return findPartitionIndex(
+    versionLog.length,
+    index => versionLog[index]!.serverUpdatedAtMs <= sinceMs,
+  );
 }
 
 export function pullRecords(

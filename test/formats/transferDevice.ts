@@ -1,20 +1,15 @@
-import {
-  buildLocalWriteStatements,
-  selectRecords,
-} from '../../src/database/recordSql';
+import { selectRecords } from '../../src/database/recordSql';
 import { visitStoredOutlines } from '../../src/formats/visitStoredOutlines';
 import type { Outline } from '../../src/outline/types';
-import { storePhotoBytes } from '../../src/photos/storePhotoBytes';
-import { createId } from '../../src/records/factories';
 import type { Bullet, Photo } from '../../src/records/types';
 import type { ShareFormat } from '../../src/stores/transferStore';
 import { formatOutline } from '../buildOutline';
+import { storePhotos } from '../photos/storePhotos';
 import {
   createTestDevice,
   loadTestStores,
   type TestDevice,
 } from '../testDevice';
-import { encodeTestImage } from '../testImages';
 
 export const PICKED_PATH = '/cache/document';
 
@@ -43,37 +38,13 @@ export function readSharedFiles({ state, files }: TestDevice) {
   }));
 }
 
-/** Stores a photo on `bullet`. With `localUri: null` it has no file, as before its download. */
 export async function storeBulletPhoto(
   device: TestDevice,
-  { id: bulletId, updatedAt, deviceId }: Bullet,
+  bullet: Bullet,
   fields: Partial<Photo> = {},
 ) {
-  const id = createId();
-  const size = { width: 1600, height: 1200 };
-  const bytes = encodeTestImage({ ...size, label: id });
-  const photo: Photo = {
-    id,
-    bulletId,
-    updatedAt,
-    deviceId,
-    deleted: false,
-    purged: false,
-    order: 0,
-    ...size,
-    bytes: bytes.length,
-    localUri:
-      fields.localUri === null
-        ? null
-        : await storePhotoBytes(device.services, id, bytes),
-    remoteKey: null,
-    uploadState: 'none',
-    ...fields,
-  };
-  await device.connection.executeBatch(
-    buildLocalWriteStatements({ photos: [photo] }),
-  );
-  return photo;
+  const [photo] = await storePhotos(device, bullet, [fields]);
+  return photo!;
 }
 
 /** Every record without its `deviceId`, and each photo with the bytes of its file. */

@@ -6,8 +6,8 @@ import {
 } from '../../src/outline/textCommands';
 import { getPhotos } from '../../src/outline/traversal';
 import type { BulletNode, Edit, Outline } from '../../src/outline/types';
+import { createPhoto } from '../../src/photos/photoCommands';
 import { createId, createRecordSet } from '../../src/records/factories';
-import { UNSAVED_TIMESTAMP } from '../../src/records/timestamps';
 import type { Bullet, Photo } from '../../src/records/types';
 import { applyEdit, findNode } from '../buildOutline';
 
@@ -70,21 +70,14 @@ export function findBulletId(outline: Outline, bulletText: string) {
 }
 
 export function buildPhoto(bulletId: string, order = 0): Photo {
-  return {
+  const file = {
     id: createId(),
-    updatedAt: UNSAVED_TIMESTAMP,
-    deleted: false,
-    purged: false,
-    deviceId: null,
-    bulletId,
-    order,
-    localUri: null,
-    remoteKey: null,
+    localUri: '',
     width: 4,
     height: 3,
     bytes: 100,
-    uploadState: 'none',
   };
+  return { ...createPhoto(file, bulletId, order), localUri: null };
 }
 
 /** Returns the ids of the new photos. */

@@ -1,5 +1,6 @@
 import { selectRecords } from '../../src/database/recordSql';
 import { createId } from '../../src/records/factories';
+import { waitForPendingWork } from '../sync/testClock';
 import {
   createTestDevice,
   loadTestStores,
@@ -21,11 +22,6 @@ export async function readStoredLabels(device: TestDevice) {
   return photos.map(photo => readStoredImage(device, photo.localUri!).label);
 }
 
-/** Resolves once every promise that waits for no timer has settled. */
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}
-
 /** Loads the stores, with no screens, and opens a new entry that has one empty bullet. */
 export async function openPhotoEditor(existingDevice?: TestDevice) {
   const device = existingDevice ?? (await createTestDevice());
@@ -44,7 +40,7 @@ export async function openPhotoEditor(existingDevice?: TestDevice) {
     addPhotos: async (files: PickedFile[]) => {
       const pickImages = selectInAlbum(device, files);
       void stores.photos.getState().addPhotos(editor, bulletId);
-      await flushPromises();
+      await waitForPendingWork();
       return pickImages;
     },
     readToast: () => stores.toasts.getState().toast?.message,
