@@ -54,7 +54,7 @@ it('ends the session after one refresh when the 401 persists', async () => {
 });
 
 it.each(['dropRequest', 'refuse'])(
-  'keeps the session when the refresh meets the fault %s',
+  'keeps the session when the refresh fails with the fault %s',
   async type => {
     server.expireAccessTokens();
     server.addFault({ type, route: 'POST /auth/refresh' });

@@ -155,7 +155,7 @@ describe('an edit during a transaction on the same bullet', () => {
 });
 
 describe('a failed write', () => {
-  it('is reported, and retried until a full disk has room', async () => {
+  it('is reported, and retried until a full disk has free space', async () => {
     const text = 'b'.repeat(9_000);
     device.sqlite.run('PRAGMA max_page_count = 1');
 

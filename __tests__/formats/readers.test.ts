@@ -166,7 +166,7 @@ describe.each([
   ],
   ['a.md', '# Plan\n- café\n  - [x] b\n'],
   ['a.txt', 'Plan\n• café\n  • ~~b~~\n'],
-])('%s as people save it', (name, text) => {
+])('%s saved by another editor', (name, text) => {
   it.each([
     ['a byte-order mark', name, `\ufeff${text}`],
     ['UTF-16', name, Buffer.from(`\ufeff${text}`, 'utf16le')],

@@ -106,12 +106,18 @@ describe('a file with ids', () => {
     );
   });
 
-  it('counts the photos of a JSON export as missing, and adds them from the backup', async () => {
+  it('counts the photos of a JSON export as missing', async () => {
     const source = await loadGardenApp();
     const target = await importOnEmptyDevice((await source.exportAll()).json);
+
     expect(target.result).toMatchObject({
       summary: { photoCount: 0, missingPhotoCount: 1 },
     });
+  });
+
+  it('adds the photos that a JSON export lacked from the backup', async () => {
+    const source = await loadGardenApp();
+    const target = await importOnEmptyDevice((await source.exportAll()).json);
 
     await target.importFile(await source.createBackup());
 
@@ -147,10 +153,8 @@ describe('a file with ids', () => {
 
   it('marks the records of a signed-in device for sync', async () => {
     const backup = await (await loadGardenApp()).createBackup();
-    const { device, stores, importFile } = await loadTransferApp();
+    const { device, importFile } = await loadTransferApp();
     device.sqlite.run('UPDATE device SET ownerId = ?', [createId()]);
-    const listener = jest.fn();
-    stores.database.subscribeToRecords(listener);
 
     await importFile(backup);
 
@@ -158,6 +162,16 @@ describe('a file with ids', () => {
       'SELECT syncState FROM entries UNION SELECT syncState FROM bullets UNION SELECT syncState FROM photos',
     );
     expect(rows).toEqual([{ syncState: 'pending' }]);
+  });
+
+  it("notifies the subscribers with the source 'user'", async () => {
+    const backup = await (await loadGardenApp()).createBackup();
+    const { stores, importFile } = await loadTransferApp();
+    const listener = jest.fn();
+    stores.database.subscribeToRecords(listener);
+
+    await importFile(backup);
+
     expect(listener).toHaveBeenCalledWith(expect.anything(), 'user');
   });
 });

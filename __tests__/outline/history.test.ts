@@ -35,14 +35,22 @@ function appendText(text, typingFieldId?) {
   recordUndoStep(history, applyStep(edit), typingFieldId);
 }
 
-it('undoes and redoes a run of typing as one step', () => {
+it('undoes a run of typing as one step', () => {
   appendText('b', 'field');
   appendText('c', 'field');
 
   undoStep(history, applyStep);
+
   expect(outline).toEqualOutline('- a');
+});
+
+it('redoes a run of typing as one step', () => {
+  appendText('b', 'field');
+  appendText('c', 'field');
+  undoStep(history, applyStep);
 
   redoStep(history, applyStep);
+
   expect(outline).toEqualOutline('- abc');
 });
 

@@ -86,7 +86,7 @@ describe('lines and levels', () => {
     ['ignores one space', 'a\n b', '- a\n- b|'],
     ['ignores a common indent', '\t\ta\n\t\tb', '- a\n- b|'],
     [
-      'keeps lines before the first one at the paste point',
+      'keeps a line with less indent than the first at the paste point',
       '\t\ta\nb',
       '- a\n- b|',
     ],

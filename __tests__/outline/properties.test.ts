@@ -117,13 +117,15 @@ describe('any sequence of commands', () => {
 
   it('makes no cycle and passes no depth limit', () => {
     checkProperty(anyActions, (outline, actions) => {
-      const damagedIds = outline.reparentedNodes.map(({ bullet }) => bullet.id);
+      const initialReparentedIds = outline.reparentedNodes.map(
+        ({ bullet }) => bullet.id,
+      );
       Array.from(runActions(outline, actions), () => {
         const { reparentedNodes } = rebuildOutline(outline);
         expect(
           reparentedNodes
             .map(({ bullet }) => bullet.id)
-            .filter(id => !damagedIds.includes(id)),
+            .filter(id => !initialReparentedIds.includes(id)),
         ).toEqual([]);
         expect(
           Math.max(

@@ -123,8 +123,12 @@ describe('the limit of 10,000 characters', () => {
   });
 
   it.each(GRAPHEMES)('never divides %s', (_, grapheme) => {
-    for (let room = 1; room < grapheme.length; room += 1) {
-      const text = 'a'.repeat(10_000 - room);
+    for (
+      let remainingLength = 1;
+      remainingLength < grapheme.length;
+      remainingLength += 1
+    ) {
+      const text = 'a'.repeat(10_000 - remainingLength);
 
       expect(
         insertIntoBullet(buildOutline(text), `${text}|`, grapheme),

@@ -125,14 +125,23 @@ describe('the picker', () => {
     expect(pickImages).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a failure and opens again afterwards', async () => {
-    const { device, stores, editor, bulletId, addPhotos, readToast } =
-      await openPhotoEditor();
+  async function failPicker() {
+    const context = await openPhotoEditor();
+    const { device, stores, editor, bulletId } = context;
     device.services.pickImages = () => Promise.reject(new Error('no activity'));
-
     await stores.photos.getState().addPhotos(editor, bulletId);
+    return context;
+  }
+
+  it('reports a failure', async () => {
+    const { readToast } = await failPicker();
 
     expect(readToast()).toBe('Couldn’t get photos from your album. Try again.');
+  });
+
+  it('opens again after a failure', async () => {
+    const { addPhotos } = await failPicker();
+
     expect(await addPhotos([])).toHaveBeenCalled();
   });
 

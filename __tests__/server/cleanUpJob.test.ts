@@ -148,7 +148,7 @@ it('keeps a tombstone for devices that have not pulled it', async () => {
   expect(await client.pullAllRecords('photos')).toEqual([tombstone]);
 });
 
-it('is not needed to remove the files of a deleted account', async () => {
+it('removes the files of a deleted account without a clean-up run', async () => {
   expect(hasOwnerDirectory()).toBe(true);
 
   await client.send('DELETE', '/account');

@@ -56,7 +56,7 @@ it('counts each client behind a trusted proxy separately', async () => {
   expect(await getCodeRequestStatus(proxiedInstance, '192.0.2.2')).toBe(204);
 });
 
-it('believes only the address that the trusted proxy appended', async () => {
+it('uses only the address that the trusted proxy appended', async () => {
   await insertCodeRequests('192.0.2.1', 60);
 
   expect(

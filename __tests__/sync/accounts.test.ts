@@ -75,9 +75,9 @@ describe('start-up', () => {
       'the database has no owner',
       device => device.sqlite.run('UPDATE device SET ownerId = NULL'),
     ],
-  ])('signs out and keeps the entries when %s', async (_, damageDevice) => {
+  ])('signs out and keeps the entries when %s', async (_, corruptSession) => {
     const { server, appA } = await createSyncedApps();
-    damageDevice(appA.device);
+    corruptSession(appA.device);
 
     await expectSignedOutWithEntry(await relaunchApp(appA));
     expect(server.requestLog).toEqual([]);

@@ -57,7 +57,7 @@ it('completes a sync after the app is killed at any write, request or response',
     void syncApps(appA);
     await waitForPendingWork();
 
-    // A new file system object, because the photo directory's lock dies with the process.
+    // A new file system object, because the photo directory's lock is held in memory.
     const newApp = await relaunchApp(
       appA,
       interceptDevice(device, async () => undefined),

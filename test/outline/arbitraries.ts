@@ -79,7 +79,7 @@ const photos = fc.uniqueArray(
 );
 
 /** Records with orphans, cycles, over-deep bullets, tombstones and invalid sort keys. */
-const damagedRecords = fc.record({
+const inconsistentRecords = fc.record({
   bullets: fc.tuple(
     ...Array.from({ length: BULLET_COUNT }, (_, index) =>
       createBulletArbitrary(index),
@@ -101,7 +101,7 @@ const validRecords = fc
     return { bullets, photos: photoOwners.map(buildPhoto) };
   });
 
-export const startRecords = fc.oneof(validRecords, damagedRecords);
+export const startRecords = fc.oneof(validRecords, inconsistentRecords);
 
 /** What a sync can deliver at once. */
 export const recordUpdate = fc.record({

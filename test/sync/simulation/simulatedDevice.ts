@@ -40,7 +40,7 @@ export async function createSimulatedDevice({
 }: DeviceEnvironment): Promise<SimulatedDevice> {
   const hardware = await createConnectedDevice(server);
 
-  async function launch() {
+  async function launchInterceptedApp() {
     let isKilled = false;
     const intercepted = interceptDevice(hardware, type =>
       interceptOperation(type, hardware).finally(
@@ -59,10 +59,11 @@ export async function createSimulatedDevice({
   }
 
   const device: SimulatedDevice = {
-    ...(await launch()),
+    ...(await launchInterceptedApp()),
     hardware,
     isBusy: false,
-    startApp: async () => void Object.assign(device, await launch()),
+    startApp: async () =>
+      void Object.assign(device, await launchInterceptedApp()),
   };
   return device;
 }

@@ -97,12 +97,12 @@ function createBulletAction(
 /** An action on Home or in Recently deleted. */
 function createEntryAction(
   listEntries: typeof listHomeEntries,
-  act: (entryId: string, context: ActionContext) => Promise<unknown>,
+  runOnEntry: (entryId: string, context: ActionContext) => Promise<unknown>,
 ): RunAction {
   return async context => {
     closeEditor(context.device);
     const entryId = await pickEntryId(context, listEntries);
-    return entryId && act(entryId, context);
+    return entryId && runOnEntry(entryId, context);
   };
 }
 
