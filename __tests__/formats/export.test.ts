@@ -60,6 +60,18 @@ describe('Export all', () => {
     expect(json.content.toString()).not.toContain(seedsBullet.id);
   });
 
+  it('excludes a deleted photo of a live bullet', async () => {
+    const { stores, photo, exportAll } = await loadGardenApp();
+    stores.database.saveChanges({
+      photos: [{ before: photo, after: { ...photo, deleted: true } }],
+    });
+
+    const { text, json } = await exportAll();
+
+    expect(text.content.toString()).not.toContain('[photo]');
+    expect(JSON.parse(json.content.toString()).photos).toEqual([]);
+  });
+
   it('keeps the shared files until the next export', async () => {
     const app = await loadGardenApp();
     await app.exportAll();

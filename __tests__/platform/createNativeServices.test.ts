@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
-import { Appearance, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import { createNativeServices } from '../../src/platform/createNativeServices';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
@@ -77,6 +78,18 @@ it.each([
   services.setNativeTheme(theme);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(colorScheme);
+});
+
+it('stores the settings in AsyncStorage', () => {
+  expect(services.keyValueStorage).toBe(AsyncStorage);
+});
+
+it("opens the app's system settings", async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+
+  await services.openSystemSettings();
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 it('copies text to the clipboard', () => {

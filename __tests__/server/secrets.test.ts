@@ -1,3 +1,4 @@
+import { generateCode } from '../../server/secrets';
 import {
   JSON_HEADERS,
   signIn,
@@ -19,6 +20,13 @@ beforeAll(async () => {
   client = await signIn(server);
 });
 afterAll(() => server.close());
+
+it('generates codes of six digits that start with any digit', () => {
+  const codes = Array.from({ length: 1000 }, generateCode);
+
+  expect(codes.filter(code => !/^\d{6}$/.test(code))).toEqual([]);
+  expect(new Set(codes.map(code => code[0])).size).toBe(10);
+});
 
 it('stores no code or token in plain form', async () => {
   await client.requestCode(client.email);

@@ -1,5 +1,7 @@
 import { updateSearchIndex } from '../../src/database/searchIndex';
 import { setHidesCompleted } from '../../src/stores/editor/editorActions';
+import { createFakeApiServer } from '../../test/fakeApiServer';
+import { storeEntry } from '../../test/storeEntry';
 import {
   addPhoto,
   getEditor,
@@ -8,7 +10,9 @@ import {
   replaceText,
 } from '../../test/sync/editing';
 import {
+  createConnectedDevice,
   createSignedInApp,
+  launchApp,
   signIn,
   syncApps,
   TEST_EMAIL,
@@ -30,6 +34,36 @@ async function expectSignedOutWithEntry(app) {
     null,
   ]);
 }
+
+describe('a device with no account', () => {
+  async function createLocalApp() {
+    const server = createFakeApiServer();
+    const device = await createConnectedDevice(server);
+    const { entry } = await storeEntry(device, 'Notes', '- x');
+    return { server, app: await launchApp(device), entryId: entry.id };
+  }
+
+  it('sends no request', async () => {
+    const { server, app, entryId } = await createLocalApp();
+
+    await replaceText(app, entryId, 'x', 'edited');
+    await addPhoto(app, entryId, 'edited');
+    app.device.setForeground(true);
+    await advanceClock(120_000);
+
+    expect(server.requestLog).toEqual([]);
+  });
+
+  it('sets the ownerId of its entries at the first sign-in', async () => {
+    const { app } = await createLocalApp();
+
+    await signIn(app);
+
+    expect(await selectColumn(app, 'SELECT ownerId FROM entries')).toEqual([
+      app.device.state.tokens.userId,
+    ]);
+  });
+});
 
 describe('an expired session', () => {
   it('stores the refreshed token', async () => {
@@ -102,6 +136,20 @@ describe('signing out', () => {
     await advanceClock(5000);
 
     expect(server.requestLog).toMatchObject([{ route: 'POST /auth/sign-out' }]);
+  });
+
+  it('saves later edits with the syncState local', async () => {
+    const { appA, entryId } = await createSyncedApps();
+    await appA.account.getState().signOut('keep');
+
+    await replaceText(appA, entryId, 'x', 'edited');
+
+    expect(
+      await selectColumn(
+        appA,
+        `SELECT text FROM bullets WHERE syncState = 'local'`,
+      ),
+    ).toEqual(['edited']);
   });
 
   it('removes every record, file, search row and preference', async () => {

@@ -36,6 +36,16 @@ describe('an unavailable server', () => {
     },
   );
 
+  it('is given 15 s to answer', async () => {
+    const { server, appA } = await createSyncedApps();
+    server.addFault({ type: 'delay', delayMs: 14_999, requestCount: 1 });
+
+    void syncApps(appA);
+    await advanceClock(15_000);
+
+    expect(appA.shownToasts).toEqual([syncResult.synced]);
+  });
+
   it('does not delay saving an edit', async () => {
     const { server, appA, entryId } = await createSyncedApps();
     server.addFault({ type: 'delay', delayMs: 10_000 });

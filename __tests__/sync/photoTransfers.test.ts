@@ -41,6 +41,14 @@ describe('uploads', () => {
     expect(attemptCounts).toEqual([1, 2, 2, 3, 3, 4, 4]);
   });
 
+  it('keeps the photo queued until the last retry', async () => {
+    const { appA } = await createFailingUpload();
+
+    await advanceClock(334_999);
+
+    expect(await listPhotos(appA)).toMatchObject([{ uploadState: 'queued' }]);
+  });
+
   it('marks the photo failed after the last retry', async () => {
     const { appA } = await createFailingUpload();
 

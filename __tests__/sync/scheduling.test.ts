@@ -1,6 +1,10 @@
 import { readOutline, replaceText } from '../../test/sync/editing';
 import { syncApps } from '../../test/sync/signedInDevice';
-import { createSyncedApps, relaunchApp } from '../../test/sync/syncFixture';
+import {
+  countRequests,
+  createSyncedApps,
+  relaunchApp,
+} from '../../test/sync/syncFixture';
 import { advanceClock, waitForPendingWork } from '../../test/sync/testClock';
 
 async function createEditedApps() {
@@ -37,6 +41,15 @@ it('syncs at launch', async () => {
   await relaunchApp(appA);
 
   expect(getServerText()).toBe('edited');
+});
+
+it('pulls no record again at launch', async () => {
+  const { server, appB } = await createSyncedApps();
+
+  const { account } = await relaunchApp(appB);
+
+  expect(countRequests(server, 'POST /sync/pull')).toBeGreaterThan(0);
+  expect(account.getState().transferredCount).toBe(0);
 });
 
 it('syncs when the app comes to the foreground', async () => {
