@@ -1,3 +1,4 @@
+import { selectDeletedPage } from '../../src/database/deletedEntries';
 import { selectHomePage } from '../../src/database/entrySummaries';
 import { buildLocalWriteStatements } from '../../src/database/recordSql';
 import { createBulletTombstone } from '../../src/records/factories';
@@ -13,7 +14,7 @@ beforeEach(async () => {
 });
 
 const readFirstPage = () =>
-  selectHomePage(device.connection.runQuery, { offset: 0, limit: 30 });
+  selectHomePage(device.connection.runQuery, { limit: 30 });
 const storeRecords = records =>
   device.connection.executeBatch(buildLocalWriteStatements(records));
 
@@ -58,6 +59,32 @@ it.each([
     await storeRecords({ photos: [{ ...buildPhoto(bullets[0].id), deleted }] });
 
     expect(await readFirstPage()).toHaveLength(entryCount);
+  },
+);
+
+it.each([
+  ['Home', selectHomePage, false],
+  ['Recently deleted', selectDeletedPage, true],
+])(
+  'continues a page of %s among entries with equal times',
+  async (_, selectPage, deleted) => {
+    const updatedAt = '2020-01-01T00:00:00.000Z';
+    for (const pinned of [true, false, false, false]) {
+      const pinnedAt = pinned ? updatedAt : null;
+      await storeEntry(device, 'Notes', '', {
+        updatedAt,
+        deleted,
+        pinned,
+        pinnedAt,
+      });
+    }
+    const { runQuery } = device.connection;
+    const [, after, ...expectedPage] = await selectPage(runQuery, { limit: 4 });
+
+    const page = await selectPage(runQuery, { after, limit: 4 });
+
+    expect(page).toHaveLength(2);
+    expect(page).toEqual(expectedPage);
   },
 );
 

@@ -13,13 +13,14 @@ const IS_RESTORABLE = 'deleted = 1 AND NOT purged';
 /** The entries of Recently deleted, most recently deleted first. */
 export function selectDeletedPage(
   runQuery: RunQuery,
-  { offset, limit }: PageRange,
+  { after, limit }: PageRange<EntrySummary>,
 ): Promise<EntrySummary[]> {
   return selectEntrySummaries(
     runQuery,
     `WHERE ${IS_RESTORABLE} AND ${ENTRY_HAS_CONTENT}
-     ORDER BY updatedAt DESC, id LIMIT ? OFFSET ?`,
-    [limit, offset],
+       AND (?1 IS NULL OR (updatedAt, id) < (?1, ?2))
+     ORDER BY updatedAt DESC, id DESC LIMIT ?3`,
+    [after?.updatedAt ?? null, after?.id ?? null, limit],
   );
 }
 

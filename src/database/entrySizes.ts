@@ -1,5 +1,5 @@
 import type { RunQuery } from '../platform/services';
-import { ENTRY_HAS_CONTENT } from './entrySummaries';
+import { ENTRY_HAS_CONTENT, HOME_SORT_KEY } from './entrySummaries';
 
 export interface EntrySize {
   id: string;
@@ -14,6 +14,6 @@ export function selectEntrySizes(runQuery: RunQuery): Promise<EntrySize[]> {
     `SELECT id, title,
        1 + (SELECT count(*) FROM bullets WHERE entryId = entries.id) AS recordCount
      FROM entries WHERE deleted = 0 AND ${ENTRY_HAS_CONTENT}
-     ORDER BY pinned DESC, iif(pinned, pinnedAt, updatedAt) DESC, id DESC`,
+     ORDER BY ${HOME_SORT_KEY} DESC`,
   );
 }

@@ -10,6 +10,7 @@ export interface EntrySummary {
   bulletCount: number;
   /** The start of the first few top-level bullets. */
   previewTexts: string[];
+  homeSortKey: string;
 }
 
 interface SummaryRow extends Omit<EntrySummary, 'pinned' | 'previewTexts'> {
@@ -26,8 +27,12 @@ const PHOTO_ONLY_BULLETS = `FROM bullets WHERE entryId = entries.id AND hasText 
 export const ENTRY_HAS_CONTENT = `(trim(title) <> ''
   OR EXISTS (SELECT 1 ${TEXT_BULLETS}) OR EXISTS (SELECT 1 ${PHOTO_ONLY_BULLETS}))`;
 
+/** The expression of the index `entriesInHomeOrder`. Home lists entries by it, descending. */
+export const HOME_SORT_KEY =
+  'concat(pinned, iif(pinned, pinnedAt, updatedAt), id)';
+
 // NULL sorts first, so the previewed parent is the root unless no top-level bullet has text.
-const SUMMARY_COLUMNS = `id, title, pinned, updatedAt,
+const SUMMARY_COLUMNS = `id, title, pinned, updatedAt, ${HOME_SORT_KEY} AS homeSortKey,
   (SELECT count(*) ${TEXT_BULLETS}) + (SELECT count(*) ${PHOTO_ONLY_BULLETS}) AS bulletCount,
   (SELECT json_group_array(substr(text, 1, 200)) FROM (
     SELECT text ${TEXT_BULLETS}
@@ -52,22 +57,23 @@ export async function selectEntrySummaries(
   }));
 }
 
-export interface PageRange {
-  offset: number;
+export interface PageRange<Item> {
+  /** The last item of the previous page. Unlike an offset, it needs no scan of the earlier pages. */
+  after?: Item;
   limit: number;
 }
 
 /** Pinned entries by `pinnedAt`, then the rest by `updatedAt`, both descending. */
 export function selectHomePage(
   runQuery: RunQuery,
-  { offset, limit }: PageRange,
+  { after, limit }: PageRange<EntrySummary>,
 ): Promise<EntrySummary[]> {
   return selectEntrySummaries(
     runQuery,
-    `WHERE deleted = 0 AND ${ENTRY_HAS_CONTENT}
-     ORDER BY pinned DESC, iif(pinned, pinnedAt, updatedAt) DESC, id DESC
-     LIMIT ? OFFSET ?`,
-    [limit, offset],
+    `WHERE deleted = 0 AND homeSortKey < ? AND ${ENTRY_HAS_CONTENT}
+     ORDER BY homeSortKey DESC LIMIT ?`,
+    // '~' sorts after every key.
+    [after?.homeSortKey ?? '~', limit],
   );
 }
 

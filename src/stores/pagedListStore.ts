@@ -16,7 +16,7 @@ export interface PagedListState<Item> {
 export type PagedListStore<Item> = StoreApi<PagedListState<Item>>;
 
 export function createPagedListStore<Item>(
-  readPage: (range: PageRange) => Promise<Item[]>,
+  readPage: (range: PageRange<Item>) => Promise<Item[]>,
 ): PagedListStore<Item> {
   const enqueueTask = createSerialQueue();
   let queuedReload: Promise<void> | null = null;
@@ -24,7 +24,7 @@ export function createPagedListStore<Item>(
   return createStore<PagedListState<Item>>((set, get) => {
     async function appendPage(items: Item[], limit: number): Promise<void> {
       try {
-        const page = await readPage({ offset: items.length, limit });
+        const page = await readPage({ after: items.at(-1), limit });
         const hasMore = page.length === limit;
         set({ items: [...items, ...page], hasMore, status: 'loaded' });
       } catch {

@@ -90,7 +90,7 @@ export function listPhotos({ database }: AppStores) {
   );
 }
 
-const WHOLE_LIST = { offset: 0, limit: -1 };
+const WHOLE_LIST = { limit: -1 };
 
 export function listHomeEntries({ database }: AppStores) {
   return database.runRead(runQuery => selectHomePage(runQuery, WHOLE_LIST));

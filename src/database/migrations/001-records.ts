@@ -39,7 +39,7 @@ export const CREATE_RECORD_TABLES: string[] = [
     uploadState TEXT NOT NULL
   )`,
   `CREATE INDEX entriesInHomeOrder
-    ON entries (deleted, pinned, iif(pinned, pinnedAt, updatedAt), id)`,
+    ON entries (deleted, concat(pinned, iif(pinned, pinnedAt, updatedAt), id))`,
   `CREATE INDEX bulletsByEntry ON bullets (entryId, hasText, parentId, sortKey)`,
   `CREATE INDEX photosByBullet ON photos (bulletId)`,
   // One row. ownerId is NULL while the device is signed out.
