@@ -7,7 +7,7 @@ import type {
   Unsubscribe,
 } from '../platform/services';
 import { createRecordSet } from '../records/factories';
-import { getNextTimestamp } from '../records/timestamps';
+import { formatTimestamp, getNextTimestamp } from '../records/timestamps';
 import type {
   AnyRecord,
   Change,
@@ -80,6 +80,17 @@ function isPinChange({ before, after }: Change<AnyRecord>): boolean {
   );
 }
 
+/** A pin advances `updatedAt` by 1 ms only, so the entry keeps its date. So does a clock that is behind. */
+function getUpdatedAt(
+  change: Change<AnyRecord>,
+  currentTimestamp: string,
+): string {
+  const { updatedAt } = change.before ?? change.after;
+  return currentTimestamp > updatedAt && !isPinChange(change)
+    ? currentTimestamp
+    : getNextTimestamp(updatedAt);
+}
+
 export async function openLocalDatabase({
   openSqlConnection,
   keyValueStorage,
@@ -89,6 +100,8 @@ export async function openLocalDatabase({
   await connection.runQuery('PRAGMA journal_mode = WAL');
   // Android gives SQLite no directory for the temporary files of a large statement.
   await connection.runQuery('PRAGMA temp_store = MEMORY');
+  // Up to 32 MB. The default, 2 MB, is less than a large notebook's search index or id index.
+  await connection.runQuery('PRAGMA cache_size = -32000');
   await migrateDatabase(connection);
   let deviceId = await loadDeviceId(connection, keyValueStorage);
 
@@ -131,17 +144,13 @@ export async function openLocalDatabase({
   }
 
   function saveChanges(changes: Partial<ChangeSet>): void {
-    const currentTime = getCurrentTime();
+    const currentTimestamp = formatTimestamp(getCurrentTime());
     const records = createRecordSet();
     COLLECTIONS.forEach(<Name extends Collection>(collection: Name) => {
       const collectionChanges: ChangeSet[Name] = changes[collection] ?? [];
       for (const change of collectionChanges) {
         const { before } = change;
-        // A pin advances updatedAt by 1 ms only, so the entry keeps its date.
-        const updatedAt = getNextTimestamp(
-          (before ?? change.after).updatedAt,
-          isPinChange(change) ? 0 : currentTime,
-        );
+        const updatedAt = getUpdatedAt(change, currentTimestamp);
         const after = { ...change.after, updatedAt, deviceId };
         addUnsavedChange(unsavedChanges, collection, { before, after });
         records[collection].push(after);

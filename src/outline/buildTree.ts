@@ -1,6 +1,7 @@
 import { MAX_BULLET_DEPTH } from '../../protocol/limits';
 import type { Bullet } from '../records/types';
 import { getTextDirection } from '../utils/textDirection';
+import { countDescendants } from './traversal';
 import type { BulletNode, OutlineRecords, Tree } from './types';
 
 /** A deleted bullet is shown, empty, while it has a photo that another device added. */
@@ -49,7 +50,10 @@ function breakCycles(tree: Tree): void {
     }
     if (node && firstVisitors.get(node) === start) {
       const smallest = findSmallestInCycle(node);
+      const siblings = smallest.parent!.children;
+      siblings.splice(siblings.indexOf(smallest), 1);
       smallest.parent = null;
+      tree.rootNodes.push(smallest);
       tree.reparentedNodes.push(smallest);
     }
   }
@@ -86,12 +90,12 @@ export function buildTree(records: OutlineRecords): Tree {
     reparentedNodes: [],
     missingParentIds: new Set(),
   };
-  for (const bullet of records.bulletsById.values()) {
+  records.bulletsById.forEach(bullet => {
     if (isBulletShown(records, bullet)) {
       tree.nodesById.set(bullet.id, createNode(bullet));
     }
-  }
-  for (const node of tree.nodesById.values()) {
+  });
+  tree.nodesById.forEach(node => {
     const { parentId } = node.bullet;
     if (parentId !== null) {
       node.parent = tree.nodesById.get(parentId) ?? null;
@@ -99,10 +103,11 @@ export function buildTree(records: OutlineRecords): Tree {
         tree.missingParentIds.add(parentId);
       }
     }
-  }
-  breakCycles(tree);
-  for (const node of tree.nodesById.values()) {
     (node.parent?.children ?? tree.rootNodes).push(node);
+  });
+  // A node that no root leads to is in a cycle, or below one.
+  if (countDescendants({ children: tree.rootNodes }) < tree.nodesById.size) {
+    breakCycles(tree);
   }
   limitDepthAndSort(tree, tree.rootNodes, 0);
   return tree;

@@ -108,13 +108,15 @@ function updateTree(outline: Outline, bullets: Iterable<Bullet>): boolean {
         removedNodes.push(node);
       }
     } else if (node) {
-      const { parentId, sortKey } = node.bullet;
+      const { parentId, sortKey, text } = node.bullet;
       if (parentId !== bullet.parentId || sortKey !== bullet.sortKey) {
         detachNode(outline, node);
         movedNodes.push(node);
       }
+      if (text !== bullet.text) {
+        node.direction = getTextDirection(bullet.text);
+      }
       node.bullet = bullet;
-      node.direction = getTextDirection(bullet.text);
     } else {
       const newNode = createNode(bullet);
       outline.nodesById.set(bullet.id, newNode);

@@ -58,17 +58,18 @@ export function findReplacement(
   const unchangedLength = previousText.endsWith(textAfterCaret)
     ? textAfterCaret.length
     : 0;
-  let start = countCommonPrefix(
-    previousText.slice(0, previousText.length - unchangedLength),
-    nextText.slice(0, nextText.length - unchangedLength),
+  const previousHead = previousText.slice(
+    0,
+    previousText.length - unchangedLength,
   );
+  const nextHead = nextText.slice(0, nextText.length - unchangedLength);
+  let start = countCommonPrefix(previousHead, nextHead);
   if (isInsideSurrogatePair(nextText, start)) {
     start -= 1;
   }
-  let suffixLength = countCommonSuffix(
-    previousText.slice(start),
-    nextText.slice(start),
-  );
+  let suffixLength =
+    unchangedLength +
+    countCommonSuffix(previousHead.slice(start), nextHead.slice(start));
   if (isInsideSurrogatePair(nextText, nextText.length - suffixLength)) {
     suffixLength -= 1;
   }

@@ -94,11 +94,16 @@ export function listSubtrees(nodes: BulletNode[]): BulletNode[] {
   return subtreeNodes;
 }
 
-export function countDescendants({ children }: BulletNode): number {
-  return children.reduce(
-    (count, child) => count + 1 + countDescendants(child),
-    0,
-  );
+export function countDescendants({
+  children,
+}: Pick<BulletNode, 'children'>): number {
+  let count = children.length;
+  for (const child of children) {
+    if (child.children.length > 0) {
+      count += countDescendants(child);
+    }
+  }
+  return count;
 }
 
 export function isBulletEmpty(

@@ -130,20 +130,20 @@ export function findNodeBelow(
 /** Whether the view has an input for the title or bullet. */
 export function isFieldVisible(outline: Outline, fieldId: string): boolean {
   const viewRoot = getViewRoot(outline);
-  const node = outline.nodesById.get(fieldId);
+  let node = outline.nodesById.get(fieldId);
   if (!node) {
     return fieldId === outline.entry.id && !viewRoot;
   }
-  const { parent } = node;
-  if (isFilteredOut(outline, node)) {
-    return false;
+  while (!isFilteredOut(outline, node)) {
+    if (node.parent === viewRoot) {
+      return true;
+    }
+    if (!node.parent || node.parent.bullet.collapsed) {
+      return false;
+    }
+    node = node.parent;
   }
-  return (
-    parent === viewRoot ||
-    (parent !== null &&
-      !parent.bullet.collapsed &&
-      isFieldVisible(outline, parent.bullet.id))
-  );
+  return false;
 }
 
 /** The direction that `listVisibleRows` gives the row of `node`, or the heading for null. */
