@@ -30,6 +30,8 @@ export type PushedRecord<Name extends Collection = Collection> =
 
 export interface PushResponse {
   acceptedIds: string[];
+  /** A cursor after the pushed records, when no other record has changed after the request's `since`. */
+  cursor?: string;
 }
 
 export interface UploadResponse {

@@ -33,6 +33,7 @@ export const downloadParamsSchema = z.object({ remoteKey: idSchema });
 const pushEnvelopeSchema = z.object({
   collection: z.enum(COLLECTIONS),
   records: z.array(z.unknown()).check(z.maxLength(MAX_PAGE_RECORD_COUNT)),
+  since: z.nullish(timestampSchema),
 });
 
 const pushFields = { baseUpdatedAt: z.nullish(timestampSchema) };
@@ -48,6 +49,8 @@ export type PullRequest = z.infer<typeof pullRequestSchema>;
 export interface PushRequest {
   collection: Collection;
   records: PushedRecord[];
+  /** The sender's pull cursor. When absent, the response has no `cursor`. */
+  since?: string | null;
 }
 
 // Without a locale, every built-in message of zod/mini is "Invalid input".
@@ -114,6 +117,7 @@ export function parsePushRequest(body: unknown): PushRequest {
   return {
     collection: envelope.collection,
     records: [...recordsById.values()],
+    since: envelope.since,
   };
 }
 

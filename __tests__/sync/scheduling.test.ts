@@ -43,6 +43,15 @@ it('syncs at launch', async () => {
   expect(getServerText()).toBe('edited');
 });
 
+it('does not pull the records that it has pushed', async () => {
+  const { appA } = await createSyncedApps();
+  const { transferredCount } = appA.account.getState();
+
+  await syncApps(appA);
+
+  expect(appA.account.getState().transferredCount).toBe(transferredCount);
+});
+
 it('pulls no record again at launch', async () => {
   const { server, appB } = await createSyncedApps();
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { escapeIdentifier } from 'pg';
-import type { PullResponse } from '../../protocol/api';
+import type { PullResponse, PushResponse } from '../../protocol/api';
 import {
   MAX_PAGE_RECORD_COUNT,
   TARGET_PAGE_BYTES,
@@ -17,18 +17,24 @@ interface PageRow {
   syncEpoch: string;
 }
 
+/** The first and last value of server_updated_at that one push reserved. */
+interface Reservation {
+  startTime: Date;
+  endTime: Date;
+}
+
 /**
- * Returns the accepted ids.
+ * Returns one row for each accepted record.
  *
  * `reservation` takes one millisecond for each record from the user's clock. It locks the
  * user's row until the commit, so pushes become visible in server_updated_at order and a pull
  * cursor cannot pass an uncommitted record.
  */
-export async function upsertRecords(
+function upsertRecords(
   database: Queryable,
   ownerId: string,
   { collection, records }: PushRequest,
-): Promise<string[]> {
+): Promise<(Reservation & { id: string })[]> {
   const baseUpdatedAtById: Record<string, string | null | undefined> = {};
   const pushedRows = records.map(({ baseUpdatedAt, ...record }, index) => {
     baseUpdatedAtById[record.id] = baseUpdatedAt;
@@ -40,12 +46,13 @@ export async function upsertRecords(
     };
   });
 
-  const acceptedRows = await database.query<{ id: string }>(
+  return database.query(
     `WITH reservation AS (
        UPDATE users
        SET last_server_updated_at = greatest(now(), last_server_updated_at) + $2 * interval '1 ms'
        WHERE id = $1
-       RETURNING last_server_updated_at - ($2 - 1) * interval '1 ms' AS start_time
+       RETURNING last_server_updated_at - ($2 - 1) * interval '1 ms' AS start_time,
+         last_server_updated_at AS end_time
      )
      INSERT INTO ${escapeIdentifier(collection)} AS stored
        (owner_id, id, updated_at, record_json, server_updated_at)
@@ -61,7 +68,9 @@ export async function upsertRecords(
      WHERE stored.record_json = excluded.record_json
        OR (excluded.updated_at > stored.updated_at
          AND (NOT $4::jsonb ? stored.id::text OR $4::jsonb ->> stored.id::text = stored.updated_at))
-     RETURNING id`,
+     RETURNING id,
+       (SELECT start_time FROM reservation) AS "startTime",
+       (SELECT end_time FROM reservation) AS "endTime"`,
     // JSON.stringify omits the ids whose baseUpdatedAt is undefined.
     [
       ownerId,
@@ -70,7 +79,30 @@ export async function upsertRecords(
       JSON.stringify(baseUpdatedAtById),
     ],
   );
-  return acceptedRows.map(row => row.id);
+}
+
+export async function storePushedRecords(
+  database: Queryable,
+  ownerId: string,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const { collection, since } = request;
+  const acceptedRows = await upsertRecords(database, ownerId, request);
+  const acceptedIds = acceptedRows.map(row => row.id);
+  const [reservation] = acceptedRows;
+  if (!reservation || since === undefined) {
+    return { acceptedIds };
+  }
+  // The upsert's snapshot can be older than its lock. A new statement sees every earlier push.
+  const unpulledRows = await database.query(
+    `SELECT 1 FROM ${escapeIdentifier(collection)}
+     WHERE owner_id = $1 AND server_updated_at > $2 AND server_updated_at < $3
+     ORDER BY server_updated_at LIMIT 1`,
+    [ownerId, new Date(since ?? 0), reservation.startTime],
+  );
+  return unpulledRows.length > 0
+    ? { acceptedIds }
+    : { acceptedIds, cursor: reservation.endTime.toISOString() };
 }
 
 export async function selectRecordPage(

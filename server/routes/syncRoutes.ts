@@ -5,7 +5,10 @@ import {
   parseRequest,
   pullRequestSchema,
 } from '../../protocol/requests';
-import { selectRecordPage, upsertRecords } from '../database/recordQueries';
+import {
+  selectRecordPage,
+  storePushedRecords,
+} from '../database/recordQueries';
 import type { Services } from '../services';
 import { getSession } from './authentication';
 
@@ -21,6 +24,6 @@ export function addSyncRoutes(
   app.post('/sync/push', async (request): Promise<PushResponse> => {
     const pushRequest = parsePushRequest(request.body);
     const { userId } = getSession(request);
-    return { acceptedIds: await upsertRecords(database, userId, pushRequest) };
+    return storePushedRecords(database, userId, pushRequest);
   });
 }

@@ -1,4 +1,8 @@
-import type { PullResponse, PushedRecord } from '../../protocol/api';
+import type {
+  PullResponse,
+  PushedRecord,
+  PushResponse,
+} from '../../protocol/api';
 import { hasJpegSignature, JPEG_CONTENT_TYPE } from '../../protocol/jpeg';
 import type { Collection } from '../../protocol/records';
 import {
@@ -17,11 +21,11 @@ export interface AccountApi {
     collection: Name,
     since: string | null,
   ) => Promise<PullResponse<Name>>;
-  /** Resolves to the accepted ids. */
   pushRecords: (
     collection: Collection,
     records: PushedRecord[],
-  ) => Promise<string[]>;
+    since: string | null,
+  ) => Promise<PushResponse>;
   /** Resolves to the photo's `remoteKey`. */
   uploadPhoto: (photoId: string, bytes: Uint8Array) => Promise<string>;
   downloadPhoto: (remoteKey: string) => Promise<Uint8Array>;
@@ -39,10 +43,10 @@ export function createAccountApi(options: AuthorizationOptions): AccountApi {
       PULL_RESPONSE_SCHEMAS[collection].parse(
         await postJson('/sync/pull', { collection, since }),
       ),
-    pushRecords: async (collection, records) => {
-      const body = await postJson('/sync/push', { collection, records });
-      return pushResponseSchema.parse(body).acceptedIds;
-    },
+    pushRecords: async (collection, records, since) =>
+      pushResponseSchema.parse(
+        await postJson('/sync/push', { collection, records, since }),
+      ),
     uploadPhoto: async (photoId, bytes) => {
       const body = await sendRequest({
         method: 'PUT',

@@ -18,6 +18,7 @@ export const refreshResponseSchema = z.object({ token: z.string() });
 
 export const pushResponseSchema = z.object({
   acceptedIds: z.array(z.string()),
+  cursor: z.optional(timestampSchema),
 });
 
 export const uploadResponseSchema = z.object({ remoteKey: idSchema });

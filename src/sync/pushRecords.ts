@@ -1,7 +1,11 @@
 import { HttpStatusCode } from 'axios';
-import type { PushedRecord } from '../../protocol/api';
+import type { PushedRecord, PushResponse } from '../../protocol/api';
 import { RECORD_SCHEMAS } from '../../protocol/records';
 import { getErrorResponse, getErrorStatus } from '../api/httpClient';
+import {
+  buildCursorStatement,
+  selectSyncCursor,
+} from '../database/syncCursors';
 import {
   prepareAcknowledgement,
   selectUnsentPage,
@@ -38,10 +42,14 @@ async function pushValidRecords(
   context: SyncContext,
   collection: Collection,
   records: PushedRecord[],
-): Promise<{ validCount: number; acceptedIds: Set<string> }> {
+): Promise<PushResponse & { validCount: number }> {
+  const { api, database } = context;
+  const { lastPulledAt } = await database.runRead(runQuery =>
+    selectSyncCursor(runQuery, collection),
+  );
   try {
-    const acceptedIds = await context.api.pushRecords(collection, records);
-    return { validCount: records.length, acceptedIds: new Set(acceptedIds) };
+    const response = await api.pushRecords(collection, records, lastPulledAt);
+    return { ...response, validCount: records.length };
   } catch (error) {
     const invalidIndexes = listInvalidIndexes(error, collection, records);
     const validRecords = records.filter(
@@ -77,20 +85,25 @@ export async function pushCollection(
   let page = await prepareNextPage(context, collection, 0);
   while (page) {
     const { records, lastRowId } = page;
-    const { validCount, acceptedIds } = await pushValidRecords(
+    const { validCount, acceptedIds, cursor } = await pushValidRecords(
       context,
       collection,
       records,
     );
-    const accepted = records.filter(({ id }) => acceptedIds.has(id));
+    const acceptedIdSet = new Set(acceptedIds);
+    const accepted = records.filter(({ id }) => acceptedIdSet.has(id));
     const syncedAt = formatTimestamp(services.getCurrentTime());
     await database.runTransaction('sync', async runQuery => ({
-      statements: await prepareAcknowledgement(
-        runQuery,
-        collection,
-        accepted,
-        syncedAt,
-      ),
+      statements: [
+        ...(await prepareAcknowledgement(
+          runQuery,
+          collection,
+          accepted,
+          syncedAt,
+        )),
+        // Without a cursor, the next pull returns these records too, and changes nothing.
+        ...(cursor ? [buildCursorStatement(collection, cursor)] : []),
+      ],
     }));
     context.onRecordsTransferred(accepted.length);
     result.rejectedCount += validCount - accepted.length;

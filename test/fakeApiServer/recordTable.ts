@@ -1,10 +1,11 @@
-import type { PullResponse, PushedRecord } from '../../protocol/api';
+import type { PullResponse, PushResponse } from '../../protocol/api';
 import {
   MAX_PAGE_RECORD_COUNT,
   TARGET_PAGE_BYTES,
 } from '../../protocol/limits';
 import type { Collection, SyncedRecordTypes } from '../../protocol/records';
 import { findPartitionIndex } from '../../src/utils/findPartitionIndex';
+import type { PushRequest } from '../../protocol/requests';
 
 interface StoredVersion {
   readonly record: SyncedRecordTypes[Collection];
@@ -27,12 +28,14 @@ export function createRecordTable(source?: RecordTable): RecordTable {
   };
 }
 
-/** Returns the accepted ids. */
 export function pushRecords(
   { currentVersions, versionLog }: RecordTable,
-  records: PushedRecord[],
+  { records, since }: PushRequest,
   timeMs: number,
-): string[] {
+): PushResponse {
+  const getLatestTimeMs = () => versionLog.at(-1)?.serverUpdatedAtMs ?? 0;
+  const hasPulledAll =
+    since !== undefined && new Date(since ?? 0).getTime() >= getLatestTimeMs();
   const acceptedIds: string[] = [];
   for (const { baseUpdatedAt, ...record } of records) {
     const json = JSON.stringify(record);
@@ -44,8 +47,10 @@ export function pushRecords(
           baseUpdatedAt === stored.record.updatedAt));
 
     if (isNextVersion) {
-      const previousMs = versionLog.at(-1)?.serverUpdatedAtMs ?? 0;
-      const serverUpdatedAtMs = Math.max(Math.floor(timeMs), previousMs + 1);
+      const serverUpdatedAtMs = Math.max(
+        Math.floor(timeMs),
+        getLatestTimeMs() + 1,
+      );
       const version = { record, json, serverUpdatedAtMs };
       currentVersions.set(record.id, version);
       versionLog.push(version);
@@ -54,7 +59,9 @@ export function pushRecords(
       acceptedIds.push(record.id);
     }
   }
-  return acceptedIds;
+  return hasPulledAll && acceptedIds.length > 0
+    ? { acceptedIds, cursor: new Date(getLatestTimeMs()).toISOString() }
+    : { acceptedIds };
 }
 
 /** The index of the first version later than `sinceMs`. */

@@ -129,10 +129,12 @@ export function createRequestHandler(
     },
     'POST /sync/push': request => {
       const data = getAccountData(request);
-      const { collection, records } = parsePushRequest(request.body);
-      return {
-        acceptedIds: pushRecords(data[collection], records, getTimeMs()),
-      };
+      const pushRequest = parsePushRequest(request.body);
+      return pushRecords(
+        data[pushRequest.collection],
+        pushRequest,
+        getTimeMs(),
+      );
     },
     'PUT /media': request => {
       const { mediaFiles } = getAccountData(request);

@@ -30,6 +30,39 @@ export function definePushTests(getServer: () => ContractServer) {
     },
   );
 
+  const pushBulletsSince = (since: string | null, records = [buildBullet()]) =>
+    client.post('/sync/push', { collection: 'bullets', records, since });
+
+  it('returns a cursor between the pushed records and later ones', async () => {
+    const { body } = await pushBulletsSince(null, [
+      buildBullet(),
+      buildBullet(),
+    ]);
+    const laterBullet = buildBullet();
+    await client.push('bullets', [laterBullet]);
+
+    const page = await client.pull('bullets', body.cursor);
+
+    expect(page.body.records).toEqual([laterBullet]);
+  });
+
+  it('returns no cursor when another record has changed after since', async () => {
+    const { body } = await pushBulletsSince(null);
+    await client.push('bullets', [buildBullet()]);
+
+    const response = await pushBulletsSince(body.cursor);
+
+    expect(Object.keys(response.body)).toEqual(['acceptedIds']);
+  });
+
+  it('returns a cursor for only one of several concurrent pushes', async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => pushBulletsSince(null)),
+    );
+
+    expect(responses.filter(({ body }) => body.cursor)).toHaveLength(1);
+  });
+
   it('accepts an empty push', async () => {
     expect((await client.push('bullets', [])).body).toEqual({
       acceptedIds: [],
