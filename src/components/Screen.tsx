@@ -7,6 +7,7 @@ import type { ColorName } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { useAppStores } from './appContext';
 import Banner from './controls/Banner';
+import { useSideInset } from './useContentStyle';
 
 interface ScreenProps {
   header: ReactNode;
@@ -22,7 +23,8 @@ export default function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingHorizontal = useSideInset();
   const { hasWriteFailed } = useStore(useAppStores().database.saveStatus);
   return (
     <View
@@ -30,8 +32,8 @@ export default function Screen({
         styles.screen,
         {
           backgroundColor: palette[backgroundColor],
-          paddingTop: insets.top,
-          paddingHorizontal: Math.max(insets.left, insets.right),
+          paddingTop,
+          paddingHorizontal,
         },
       ]}
     >

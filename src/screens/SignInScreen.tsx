@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import CodeStep from '../components/account/CodeStep';
@@ -16,6 +16,8 @@ import { SPACE } from '../theme/tokens';
 
 /** Keeps the error and the main button, which follow the input, above the keyboard. */
 const KEYBOARD_BOTTOM_OFFSET = 148;
+/** In a shorter window, that offset would scroll the input under the header. */
+const MIN_WINDOW_HEIGHT_FOR_OFFSET = 560;
 
 export default function SignInScreen({
   navigation,
@@ -24,6 +26,8 @@ export default function SignInScreen({
   const stores = useAppStores();
   const [formStore] = useState(() => createSignInStore(stores, stores.account));
   const form = useStore(formStore);
+  const isWindowShort =
+    useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_OFFSET;
 
   const handleSignedIn = (): void => {
     // The user can leave during the first sync.
@@ -35,7 +39,8 @@ export default function SignInScreen({
   return (
     <Screen header={<ScreenHeader title={t('account.signIn')} />}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+        testID="sign-in-form"
+        bottomOffset={isWindowShort ? SPACE.xxl : KEYBOARD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useContentStyle()}
       >

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { COLUMN_STYLE, SPACE } from '../../theme/tokens';
+import { SPACE } from '../../theme/tokens';
+import { useColumnPadding } from '../useContentStyle';
 import BulletRows from './BulletRows';
 import { useEditorValue } from './editorContext';
 import EntryHeading from './EntryHeading';
@@ -17,6 +18,7 @@ export default function BulletList({
 }): ReactElement {
   const { scrollViewRef, layout, updateScrollOffset, updateSize } = viewport;
   const stopRevealing = useRevealRows(viewport);
+  const paddingHorizontal = useColumnPadding();
   const isDragging = useEditorValue(
     (_, { view }) => view.draggedBulletId !== null,
   );
@@ -37,7 +39,7 @@ export default function BulletList({
       bottomOffset={KEYBOARD_BAR_HEIGHT + SPACE.xxl}
       disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={[styles.content, { minHeight }]}
+      contentContainerStyle={{ flexGrow: 1, minHeight, paddingHorizontal }}
       onScroll={event => updateScrollOffset(event.nativeEvent.contentOffset.y)}
       onScrollBeginDrag={stopRevealing}
       onLayout={handleLayout}
@@ -56,7 +58,3 @@ export default function BulletList({
     </KeyboardAwareScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { ...COLUMN_STYLE, flexGrow: 1 },
-});

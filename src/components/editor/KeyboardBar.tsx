@@ -11,6 +11,7 @@ import { DirectionContext, useAppStores } from '../appContext';
 import DirectionView from '../controls/DirectionView';
 import IconButton from '../controls/IconButton';
 import TextButton from '../controls/TextButton';
+import { useSideInset } from '../useContentStyle';
 import { useEditor, useEditorValue } from './editorContext';
 
 export const KEYBOARD_BAR_HEIGHT = 52;
@@ -19,6 +20,7 @@ export default function KeyboardBar(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const sideInset = useSideInset();
   const { addPhotos } = useAppStores().photos.getState();
   const editor = useEditor();
   const fieldId = useEditorValue(state => state.focusedFieldId);
@@ -34,6 +36,12 @@ export default function KeyboardBar(): ReactElement | null {
     node,
     use(DirectionContext),
   );
+  // The background spans the keyboard's width, while the buttons keep clear of the insets.
+  const insetStyle = {
+    marginHorizontal: -sideInset,
+    paddingHorizontal: sideInset,
+    paddingBottom: bottomInset,
+  };
   const handleDone = (): void => {
     editor.inputs.clearFocus();
     Keyboard.dismiss();
@@ -42,7 +50,7 @@ export default function KeyboardBar(): ReactElement | null {
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}
-      style={[styles.bar, { paddingBottom: bottomInset }]}
+      style={[styles.bar, insetStyle]}
     >
       <View testID="keyboard-bar" role="toolbar" style={styles.buttons}>
         {/* The arrows point the way that the focused row will move. */}

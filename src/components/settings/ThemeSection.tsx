@@ -60,7 +60,8 @@ const buildStyles = (palette: Palette) =>
     group: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs },
     option: {
       flexGrow: 1,
-      minWidth: '33%',
+      // Yoga takes the percentage of the card, padding included, so 33% would wrap.
+      minWidth: '32%',
       minHeight: TOUCH_TARGET_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
