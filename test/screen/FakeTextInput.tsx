@@ -1,5 +1,5 @@
 import { Component, createElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 interface Command {
   run: () => void;
@@ -85,6 +85,8 @@ export default class FakeTextInput extends Component {
   text = '';
   selection = this.createCaret(0);
   isAttached = false;
+  /** The style that the text is drawn with. */
+  textStyle = StyleSheet.flatten(this.props.style);
   private eventCount = 0;
   private isUnmounted = false;
 
@@ -173,6 +175,16 @@ export default class FakeTextInput extends Component {
         moveFocus(this);
       }
     }, true);
+  }
+
+  componentDidUpdate() {
+    // iOS compares only the characters of a text that uses a fallback font.
+    if (
+      Platform.OS !== 'ios' ||
+      !/\p{Extended_Pictographic}/u.test(this.text)
+    ) {
+      this.textStyle = StyleSheet.flatten(this.props.style);
+    }
   }
 
   componentWillUnmount() {

@@ -245,3 +245,37 @@ describe('for a screen reader', () => {
     expect(screen.getByText('This bullet can’t move that way.')).toBeVisible();
   });
 });
+
+describe('completing a bullet that holds an emoji', () => {
+  const TEXT = 'milk 🥛';
+
+  function readTextDecoration() {
+    return screen.getByDisplayValue(TEXT).props.getNativeInput().textStyle
+      .textDecorationLine;
+  }
+
+  beforeEach(() => renderEditor(TEXT));
+
+  it('strikes the text through', async () => {
+    await runRowAction(TEXT, 'Complete');
+
+    expect(readTextDecoration()).toBe('line-through');
+  });
+
+  it('keeps the caret in it', async () => {
+    await tapText(TEXT, 2);
+
+    await runRowAction(TEXT, 'Complete');
+
+    expect(readCaret()).toBe('mi|lk 🥛');
+  });
+
+  it('has struck a focused text through once the focus leaves', async () => {
+    await tapText(TEXT);
+    await runRowAction(TEXT, 'Complete');
+
+    await pressButton('Done');
+
+    expect(readTextDecoration()).toBe('line-through');
+  });
+});

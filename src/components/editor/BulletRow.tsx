@@ -29,6 +29,7 @@ import {
   TEXT_PADDING,
 } from './rowMetrics';
 import SwipeToComplete from './SwipeToComplete';
+import { useInputKey } from './useInputKey';
 import { useRowAccessibility } from './useRowAccessibility';
 
 interface BulletRowProps extends Row {
@@ -53,6 +54,7 @@ function BulletRow({ onHeightChange, ...row }: BulletRowProps): ReactElement {
     row,
     bullet.completed,
   );
+  const inputKey = useInputKey(bulletId, direction, bullet.completed);
   const height = getFirstLineHeight(useWindowDimensions().fontScale);
   const accessoryStyle = [styles.accessory, { height }];
   const url = findWebAddress(bullet.text);
@@ -93,6 +95,7 @@ function BulletRow({ onHeightChange, ...row }: BulletRowProps): ReactElement {
           <View style={styles.body}>
             <View style={styles.content}>
               <FieldInput
+                key={inputKey}
                 fieldId={bulletId}
                 aria-label={t('editor.bulletText')}
                 accessibilityHint={stateDescription}

@@ -11,6 +11,7 @@ import PhotoStrip from '../photos/PhotoStrip';
 import Breadcrumb from './Breadcrumb';
 import { useEditor, useEditorValue } from './editorContext';
 import FieldInput from './FieldInput';
+import { useInputKey } from './useInputKey';
 
 /** The title input or, while zoomed in, the breadcrumb and the zoomed bullet. */
 export default function EntryHeading(): ReactElement {
@@ -21,6 +22,7 @@ export default function EntryHeading(): ReactElement {
   const titleDirection = useEditorValue(() =>
     getTextDirection(outline.entry.title),
   );
+  const inputKey = useInputKey(outline.entry.id, titleDirection);
 
   if (zoomedBullet) {
     const { id, text, completed } = zoomedBullet;
@@ -47,6 +49,7 @@ export default function EntryHeading(): ReactElement {
   return (
     <DirectionView direction={titleDirection} style={styles.heading}>
       <FieldInput
+        key={inputKey}
         fieldId={outline.entry.id}
         aria-label={t('editor.title')}
         placeholder={t('editor.title')}
