@@ -45,9 +45,7 @@ export default function HardwareInputView({
 
   useEffect(() => {
     const handleKeyDown = (event: KeyboardEvent): void => {
-      const isFrontmost =
-        elementRef.current?.checkVisibility() &&
-        !document.querySelector('[aria-modal]');
+      const isFrontmost = elementRef.current?.checkVisibility();
       const binding = keyBindings.find(candidate =>
         matchesEvent(candidate, event),
       );

@@ -20,7 +20,8 @@
     scrollbar-width: none;
   }
   input,
-  textarea {
+  textarea,
+  [aria-modal] button:empty {
     outline: none;
   }
   /* A multiline input grows with its text. */

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { KeyBinding, TextDrop } from '../platform/services';
 import { useAppStores } from './appContext';
+import { IsOverlayOpenContext } from './overlays/overlayContext';
 
 const SHORTCUT_KEYS = {
   newEntry: { key: 'n', hasCommand: true },
@@ -36,7 +37,11 @@ export default function ShortcutView({
   children,
 }: ShortcutViewProps): ReactElement {
   const { HardwareInputView } = useAppStores().services;
-  const keyBindings = (Object.keys(handlers) as ShortcutName[]).map(id => ({
+  // On iOS the view stays the first responder under a menu or dialog.
+  const names = use(IsOverlayOpenContext)
+    ? []
+    : (Object.keys(handlers) as ShortcutName[]);
+  const keyBindings = names.map(id => ({
     id,
     hasCommand: false,
     hasShift: false,

@@ -25,6 +25,13 @@ export async function swipeBullet(
   await advanceTime();
 }
 
+export async function swipeSheet(translationY: number) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('sheet-pan'), [{ translationY }]),
+  );
+  await advanceTime();
+}
+
 /** Long-presses the row at `rowIndex` of a list that `layOutList` has laid out. */
 export async function liftRow(rowIndex: number) {
   const { handlerTag } = getByGestureTestId('drag');

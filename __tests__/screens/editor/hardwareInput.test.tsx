@@ -156,3 +156,22 @@ describe('dropped text', () => {
     ).toBeVisible();
   });
 });
+
+describe('under a menu', () => {
+  beforeEach(async () => {
+    await renderEditor('A');
+    await pressButton('More');
+  });
+
+  it('binds no key', () => {
+    expect(screen.getByTestId('hardware-input')).toHaveProp('keyBindings', []);
+  });
+
+  it('binds the keys again once the menu closes', async () => {
+    await pressButton('Dismiss');
+
+    await pressShortcut('Enter');
+
+    expect(readRows()).toEqual(['A', '']);
+  });
+});

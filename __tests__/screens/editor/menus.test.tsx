@@ -5,6 +5,7 @@ import {
   runRowAction,
 } from '../../../test/screen/editorFixtures';
 import { readRows } from '../../../test/screen/editorRows';
+import { swipeSheet } from '../../../test/screen/gestures';
 import { pressShortcut } from '../../../test/screen/hardwareInput';
 import {
   insertText,
@@ -48,6 +49,24 @@ describe('the More menu', () => {
     await chooseMoreItem(label);
 
     expect(readOutline()).toBe(expectedOutline);
+  });
+
+  it('closes on a swipe down', async () => {
+    await renderEditor('A');
+    await pressButton('More');
+
+    await swipeSheet(100);
+
+    expect(screen.queryByText('Collapse all')).toBeNull();
+  });
+
+  it('stays open after a short swipe', async () => {
+    await renderEditor('A');
+    await pressButton('More');
+
+    await swipeSheet(30);
+
+    expect(screen.getByText('Collapse all')).toBeOnTheScreen();
   });
 
   it('disables the items that would change nothing', async () => {

@@ -1,12 +1,14 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Palette } from '../../theme/tokens';
 import { useStyles } from '../../theme/usePalette';
 import DirectionView from '../controls/DirectionView';
 import DialogCard from './DialogCard';
 import MenuSheet from './MenuSheet';
 import {
+  IsOverlayOpenContext,
   OverlayContext,
   type Dialog,
   type Menu,
@@ -43,7 +45,9 @@ export default function OverlayProvider({
 
   return (
     <OverlayContext value={overlays}>
-      {children}
+      <IsOverlayOpenContext value={overlay !== null}>
+        {children}
+      </IsOverlayOpenContext>
       {overlay && (
         <Modal
           transparent
@@ -56,24 +60,31 @@ export default function OverlayProvider({
           ]}
           onRequestClose={handleClose}
         >
-          <DirectionView
-            style={styles.backdrop}
-            // VoiceOver's escape gesture reaches only a native ancestor of the focused view.
-            collapsable={false}
-            onAccessibilityEscape={handleClose}
-          >
-            <Pressable
-              role="button"
-              aria-label={t('common.dismiss')}
-              onPress={handleClose}
-              style={StyleSheet.absoluteFill}
-            />
-            {'items' in overlay ? (
-              <MenuSheet menu={overlay} onAction={handleAction} />
-            ) : (
-              <DialogCard dialog={overlay} onAction={handleAction} />
-            )}
-          </DirectionView>
+          {/* On Android a modal is another window, outside the app's gesture root. */}
+          <GestureHandlerRootView>
+            <DirectionView
+              style={styles.backdrop}
+              // VoiceOver's escape gesture reaches only a native ancestor of the focused view.
+              collapsable={false}
+              onAccessibilityEscape={handleClose}
+            >
+              <Pressable
+                role="button"
+                aria-label={t('common.dismiss')}
+                onPress={handleClose}
+                style={StyleSheet.absoluteFill}
+              />
+              {'items' in overlay ? (
+                <MenuSheet
+                  menu={overlay}
+                  onAction={handleAction}
+                  onClose={handleClose}
+                />
+              ) : (
+                <DialogCard dialog={overlay} onAction={handleAction} />
+              )}
+            </DirectionView>
+          </GestureHandlerRootView>
         </Modal>
       )}
     </OverlayContext>

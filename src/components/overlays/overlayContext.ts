@@ -35,6 +35,9 @@ export interface Overlays {
 export const OverlayContext = createContext<Overlays | null>(null);
 OverlayContext.displayName = 'OverlayContext';
 
+/** Separate from `OverlayContext`, so that opening a menu renders no row or card. */
+export const IsOverlayOpenContext = createContext(false);
+
 export function useOverlays(): Overlays {
   return useRequiredContext(OverlayContext);
 }
