@@ -137,3 +137,11 @@ test.describe('in Arabic, with reduced motion', () => {
     await expectPhotoFrame(page, { x: 0, width: 400 });
   });
 });
+
+test('a swipe down closes the viewer', async ({ page }) => {
+  await openViewer(page);
+
+  await dragFinger(page, { x: 200, y: 200 }, { x: 200, y: 500 });
+
+  await expect(page.getByTestId('photo-pager')).toBeHidden();
+});

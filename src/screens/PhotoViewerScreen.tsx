@@ -56,6 +56,7 @@ export default function PhotoViewerScreen({
             photos={photos}
             index={photos.indexOf(photo)}
             onIndexChange={handleIndexChange}
+            onClose={handleClose}
           />
           <ViewerControls
             photos={photos}

@@ -88,6 +88,31 @@ it('stays on a zoomed photo after a swipe', async () => {
   expect(readCurrentUri()).toBe(uris[1]);
 });
 
+it('returns to the Editor after a swipe down', async () => {
+  await openViewer();
+
+  await fireGesture('viewer-pan', [{ translationY: 200 }]);
+
+  expect(listThumbnails()).toHaveLength(3);
+});
+
+it('stays open after a short swipe down', async () => {
+  await openViewer();
+
+  await fireGesture('viewer-pan', [{ translationY: 40 }]);
+
+  expect(screen.getByTestId('photo-pager')).toBeOnTheScreen();
+});
+
+it('stays open when a zoomed photo is moved down', async () => {
+  await openViewer();
+  await fireGesture('viewer-double-tap', [{ x: 100, y: 100 }]);
+
+  await fireGesture('viewer-pan', [{ translationY: 200 }]);
+
+  expect(screen.getByTestId('photo-pager')).toBeOnTheScreen();
+});
+
 it('resets the zoom for another photo', async () => {
   await openViewer();
   await fireGesture('viewer-double-tap', [{ x: 100, y: 100 }]);

@@ -14,6 +14,7 @@ export interface PhotoPagerProps {
   photos: readonly Photo[];
   index: number;
   onIndexChange: (index: number) => void;
+  onClose: () => void;
 }
 
 /** Shows the photo at `index`, and holds only its two neighbours in memory. */
@@ -21,6 +22,7 @@ export default function PhotoPager({
   photos,
   index,
   onIndexChange,
+  onClose,
 }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation();
   const [viewport, setViewport] = useState<Size>(() =>
@@ -37,6 +39,7 @@ export default function PhotoPager({
     photoCount: photos.length,
     pageOffset,
     onIndexChange,
+    onClose,
   });
 
   return (

@@ -7,10 +7,10 @@ import { useStyles } from '../../../theme/usePalette';
 import AppText from '../../controls/AppText';
 import IconButton from '../../controls/IconButton';
 import { useAnnouncement } from '../../useAnnouncement';
+import { useSideInset } from '../../useContentStyle';
 import type { PhotoPagerProps } from './PhotoPager';
 
 interface ViewerControlsProps extends PhotoPagerProps {
-  onClose: () => void;
   onDelete: () => void;
 }
 
@@ -24,10 +24,10 @@ export default function ViewerControls({
 }: ViewerControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const headerPadding = {
     paddingTop: top + SPACE.xs,
-    paddingHorizontal: Math.max(left, right) + SPACE.xs,
+    paddingHorizontal: useSideInset() + SPACE.xs,
   };
   const numbers = { position: index + 1, total: photos.length };
   useAnnouncement(t('photos.label', numbers));

@@ -9,6 +9,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   clampScrollIndex,
+  getDownwardDistance,
   getSwipeTargetIndex,
   NO_ZOOM,
   panByDistance,
@@ -21,6 +22,7 @@ import {
 
 /** `withTiming` skips the animation when the system asks for reduced motion. */
 const TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
+const CLOSING_DISTANCE = 96;
 
 interface ViewerGestureOptions {
   photoId: string;
@@ -30,6 +32,7 @@ interface ViewerGestureOptions {
   /** The horizontal distance to the next photo, which is negative from right to left. */
   pageOffset: number;
   onIndexChange: (index: number) => void;
+  onClose: () => void;
 }
 
 interface ViewerGesture {
@@ -39,7 +42,7 @@ interface ViewerGesture {
   scrollIndex: SharedValue<number>;
 }
 
-/** One finger pans a zoomed photo, and otherwise swipes between photos. */
+/** One finger moves a zoomed photo. Otherwise it swipes sideways to another, or down to close. */
 export function useViewerGesture({
   photoId,
   layout,
@@ -47,6 +50,7 @@ export function useViewerGesture({
   photoCount,
   pageOffset,
   onIndexChange,
+  onClose,
 }: ViewerGestureOptions): ViewerGesture {
   const zoom = useSharedValue(NO_ZOOM);
   const scrollIndex = useSharedValue(index);
@@ -76,26 +80,32 @@ export function useViewerGesture({
     .onStart(({ numberOfPointers }) => {
       isSwiping.set(numberOfPointers === 1 && zoom.get().scale === 1);
     })
-    .onChange(({ changeX: x, changeY: y }) => {
+    .onChange(event => {
+      const { changeX: x, changeY: y } = event;
       if (isSwiping.get()) {
         scrollIndex.set(
           clampScrollIndex(scrollIndex.get() - x / pageOffset, photoCount),
         );
+        zoom.set({ ...NO_ZOOM, y: getDownwardDistance(event) });
       } else {
         zoom.set(panByDistance(layout, zoom.get(), { x, y }));
       }
     })
-    .onEnd(({ translationX, velocityX, velocityY }) => {
-      if (isSwiping.get()) {
+    .onEnd(event => {
+      const { translationX, velocityX, velocityY } = event;
+      if (!isSwiping.get()) {
+        const velocity = { x: velocityX, y: velocityY };
+        zoom.set(withTiming(projectPan(layout, zoom.get(), velocity), TIMING));
+      } else if (getDownwardDistance(event) >= CLOSING_DISTANCE) {
+        scheduleOnRN(onClose);
+      } else {
         const targetIndex = getSwipeTargetIndex(index, photoCount, {
           distance: -translationX / pageOffset,
           velocity: -velocityX / pageOffset,
         });
         scrollIndex.set(withTiming(targetIndex, TIMING));
+        zoom.set(withTiming(NO_ZOOM, TIMING));
         scheduleOnRN(onIndexChange, targetIndex);
-      } else {
-        const velocity = { x: velocityX, y: velocityY };
-        zoom.set(withTiming(projectPan(layout, zoom.get(), velocity), TIMING));
       }
     });
 

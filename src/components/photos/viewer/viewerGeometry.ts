@@ -121,6 +121,15 @@ export function getSwipeTargetIndex(
   return clampValue(index + step, 0, photoCount - 1);
 }
 
+/** How much further a swipe has moved down than sideways, and at least 0. */
+export function getDownwardDistance(swipe: {
+  translationX: number;
+  translationY: number;
+}): number {
+  'worklet';
+  return Math.max(swipe.translationY - Math.abs(swipe.translationX), 0);
+}
+
 /** Lets a swipe pass the first or last photo only far enough to show that no other follows. */
 export function clampScrollIndex(
   scrollIndex: number,
