@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStores } from '../components/appContext';
 import EntryCard from '../components/entries/EntryCard';
 import EntryList from '../components/entries/EntryList';
-import { getEntryHeading } from '../components/entries/entryTexts';
+import { getQuotedHeading } from '../components/entries/entryTexts';
 import { usePagedList } from '../components/entries/usePagedList';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
@@ -11,7 +11,6 @@ import type { EntrySummary } from '../database/entrySummaries';
 import type { ScreenProps } from '../navigation/routes';
 import { moveBulletToEntry } from '../stores/editor/editorActions';
 import { createEntryListStore } from '../stores/entryActions';
-import { isolateText } from '../utils/textDirection';
 
 /** Picks the entry that a bullet of the Editor below this screen moves to. */
 export default function MoveBulletScreen({
@@ -31,7 +30,7 @@ export default function MoveBulletScreen({
       (await moveBulletToEntry(stores, editor, bulletId, target.id).catch(
         () => false,
       ));
-    const heading = isolateText(getEntryHeading(target, t));
+    const heading = getQuotedHeading(target, t);
     stores.showToast(
       isMoved ? t('editor.movedTo', { heading }) : t('common.actionFailed'),
     );

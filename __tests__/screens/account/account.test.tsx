@@ -276,3 +276,14 @@ describe('Recently deleted', () => {
     expectText('No deleted entries');
   });
 });
+
+it('shortens a long title in the confirmation of Delete for good', async () => {
+  await storeEntry(device, 'x'.repeat(200), '', { deleted: true });
+  await openSettings();
+  await pressButton('Recently deleted');
+
+  await pressButton(/xxx/);
+  await pressButton('Delete for good');
+
+  expectText(/^“\W*x{40}…\W*” and its photos/);
+});

@@ -6,10 +6,9 @@ import {
   purgeDeletedEntry,
   restoreDeletedEntry,
 } from '../../stores/deletedEntriesStore';
-import { isolateText } from '../../utils/textDirection';
 import { useAppStores } from '../appContext';
 import EntryCard from '../entries/EntryCard';
-import { getEntryHeading } from '../entries/entryTexts';
+import { getEntryHeading, getQuotedHeading } from '../entries/entryTexts';
 import { useOverlays } from '../overlays/overlayContext';
 
 /** An entry in Recently deleted, with its menu. */
@@ -21,7 +20,6 @@ export default function DeletedEntryCard({
   const { t } = useTranslation();
   const stores = useAppStores();
   const { showMenu, showDialog } = useOverlays();
-  const heading = getEntryHeading(summary, t);
   const remainingDayCount = getRemainingDayCount(
     summary.updatedAt,
     stores.services.getCurrentTime(),
@@ -35,7 +33,7 @@ export default function DeletedEntryCard({
     showDialog({
       title: t('account.deleted.purgeTitle'),
       message: t('account.deleted.purgeMessage', {
-        heading: isolateText(heading),
+        heading: getQuotedHeading(summary, t),
       }),
       actions: [
         { label: t('common.cancel') },
@@ -48,7 +46,7 @@ export default function DeletedEntryCard({
 
   const handlePress = (): void =>
     showMenu({
-      title: heading,
+      title: getEntryHeading(summary, t),
       items: [
         {
           icon: 'restore',

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { TOMBSTONE_RETENTION_DAYS } from '../../../protocol/limits';
 import type { EntrySummary } from '../../database/entrySummaries';
 import { useRouteActions } from '../../navigation/useRouteActions';
-import { isolateText } from '../../utils/textDirection';
-import { truncateText } from '../../utils/truncateText';
 import { useAppStores } from '../appContext';
 import {
   getAccessibilityActionProps,
@@ -12,9 +10,7 @@ import {
 } from '../getAccessibilityActionProps';
 import { useOverlays, type MenuItem } from '../overlays/overlayContext';
 import EntryCard from './EntryCard';
-import { getEntryHeading } from './entryTexts';
-
-const MAX_QUOTED_HEADING_LENGTH = 40;
+import { getEntryHeading, getQuotedHeading } from './entryTexts';
 
 /** An entry on Home, with its menu. */
 function HomeEntryCard({ summary }: { summary: EntrySummary }): ReactElement {
@@ -23,13 +19,12 @@ function HomeEntryCard({ summary }: { summary: EntrySummary }): ReactElement {
   const { showMenu, showDialog } = useOverlays();
   const { openEntry } = useRouteActions();
   const { id: entryId, pinned } = summary;
-  const heading = getEntryHeading(summary, t);
 
   const confirmDelete = (): void =>
     showDialog({
       title: t('home.deleteTitle'),
       message: t('home.deleteMessage', {
-        heading: isolateText(truncateText(heading, MAX_QUOTED_HEADING_LENGTH)),
+        heading: getQuotedHeading(summary, t),
         days: TOMBSTONE_RETENTION_DAYS,
       }),
       actions: [
@@ -66,7 +61,7 @@ function HomeEntryCard({ summary }: { summary: EntrySummary }): ReactElement {
 
   const handleLongPress = (): void => {
     services.playHapticTick();
-    showMenu({ title: heading, items });
+    showMenu({ title: getEntryHeading(summary, t), items });
   };
 
   return (

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { EntrySummary } from '../../database/entrySummaries';
 import { isolateText } from '../../utils/textDirection';
+import { truncateText } from '../../utils/truncateText';
 
 const PREVIEW_BULLET_COUNT = 3;
+const MAX_QUOTED_HEADING_LENGTH = 40;
 
 /** The title, or the first bullet, or "Untitled". */
 export function getEntryHeading(
@@ -10,6 +12,13 @@ export function getEntryHeading(
   t: TFunction,
 ): string {
   return title.trim() || previewTexts[0]?.trim() || t('common.untitled');
+}
+
+/** The heading as part of a dialog's or a toast's sentence. */
+export function getQuotedHeading(summary: EntrySummary, t: TFunction): string {
+  return isolateText(
+    truncateText(getEntryHeading(summary, t), MAX_QUOTED_HEADING_LENGTH),
+  );
 }
 
 /** The first bullets that the heading does not already show. */
