@@ -82,9 +82,11 @@ export const photoSchema = z.object({
   bytes: z.int32().check(z.nonnegative(), z.lte(MAX_PHOTO_BYTES)),
 });
 
+// Bullets arrive by the thousand. z.compile keeps every check, and returns
+// the schema unchanged in a runtime that cannot compile it.
 export const RECORD_SCHEMAS = {
   entries: entrySchema,
-  bullets: bulletSchema,
+  bullets: z.compile(bulletSchema),
   photos: photoSchema,
 };
 

@@ -40,7 +40,7 @@ const pushFields = { baseUpdatedAt: z.nullish(timestampSchema) };
 
 const PUSHED_RECORD_SCHEMAS = {
   entries: z.extend(RECORD_SCHEMAS.entries, pushFields),
-  bullets: z.extend(RECORD_SCHEMAS.bullets, pushFields),
+  bullets: z.compile(z.extend(RECORD_SCHEMAS.bullets, pushFields)),
   photos: z.extend(RECORD_SCHEMAS.photos, pushFields),
 };
 

@@ -1,10 +1,5 @@
 import * as z from 'zod/mini';
-import {
-  bulletSchema,
-  COLLECTIONS,
-  entrySchema,
-  photoSchema,
-} from '../../protocol/records';
+import { COLLECTIONS, RECORD_SCHEMAS } from '../../protocol/records';
 import { listSubtrees } from '../outline/traversal';
 import type { BulletNode, Outline } from '../outline/types';
 import type { Collection, Entry, Photo } from '../records/types';
@@ -22,9 +17,8 @@ const headerSchema = z.looseObject({
 });
 
 const EXPORT_SCHEMAS = {
-  entries: entrySchema,
-  bullets: bulletSchema,
-  photos: z.omit(photoSchema, { remoteKey: true }),
+  ...RECORD_SCHEMAS,
+  photos: z.omit(RECORD_SCHEMAS.photos, { remoteKey: true }),
 };
 
 /** Has no field that belongs to one device or one account. */
