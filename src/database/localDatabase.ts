@@ -102,6 +102,8 @@ export async function openLocalDatabase({
   await connection.runQuery('PRAGMA temp_store = MEMORY');
   // Up to 32 MB. The default, 2 MB, is less than a large notebook's search index or id index.
   await connection.runQuery('PRAGMA cache_size = -32000');
+  // Each pulled page rewrites much of the id index, and would fill the default 1,000 pages.
+  await connection.runQuery('PRAGMA wal_autocheckpoint = 4000');
   await migrateDatabase(connection);
   let deviceId = await loadDeviceId(connection, keyValueStorage);
 
