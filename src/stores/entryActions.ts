@@ -4,6 +4,7 @@ import { formatEntryAsText } from '../outline/formatText';
 import type { RunQuery } from '../platform/services';
 import { formatTimestamp } from '../records/timestamps';
 import type { Entry } from '../records/types';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { createPagedListStore, type PagedListStore } from './pagedListStore';
 import type { StoreDependencies } from './storeDependencies';
 
@@ -65,6 +66,8 @@ export function createEntryActions(
     copyEntry: entryId =>
       runAction(async runQuery => {
         const outline = await loadOutline(database, runQuery, entryId);
+        // Building and formatting a long outline each take more than a frame.
+        await yieldToEventLoop();
         if (outline) {
           copyText(dependencies, formatEntryAsText(outline));
         }
