@@ -8,7 +8,7 @@ import type { LocalDatabase } from './localDatabase';
 const MAX_BATCH_ENTRY_COUNT = 40;
 const MAX_BATCH_TEXT_LENGTH = 100_000;
 
-const ID_LENGTH = 36;
+const MAX_ASCII_CODE = 0x7f;
 
 export interface SearchMatch {
   summary: EntrySummary;
@@ -19,22 +19,23 @@ export interface SearchMatch {
 // Sorting by path gives the display order. '~' sorts after every sortKey, so bullets that
 // no root leads to come next, and the title last: a matching bullet is found first.
 const ENTRY_LINES_SQL = `
-  WITH RECURSIVE tree (id, path, text) AS (
-    SELECT NULL, '', NULL
+  WITH RECURSIVE tree (id, bulletRowId, path, text) AS (
+    SELECT NULL, NULL, '', NULL
     UNION ALL
-    SELECT bullets.id, path || sortKey || ' ' || bullets.id, iif(hasText, bullets.text, NULL)
+    SELECT bullets.id, bullets.rowid, path || sortKey || ' ' || bullets.id,
+      iif(hasText, bullets.text, NULL)
     FROM tree CROSS JOIN bullets
     ON entryId = ?1 AND hasText IN (0, 1) AND parentId IS tree.id
   )
   SELECT group_concat(replace(text, char(10), ' '), char(10) ORDER BY path) AS lines,
-    group_concat(id, '' ORDER BY path) AS fieldIds
+    json_group_array(bulletRowId ORDER BY path) AS bulletRowIds
   FROM (
-    SELECT id, path, text FROM tree WHERE text NOTNULL
+    SELECT bulletRowId, path, text FROM tree WHERE text NOTNULL
     UNION ALL
-    SELECT id, '~' || id, text FROM bullets
-    WHERE entryId = ?1 AND hasText = 1 AND id NOT IN (SELECT id FROM tree WHERE id NOTNULL)
+    SELECT rowid, '~' || id, text FROM bullets WHERE entryId = ?1 AND hasText = 1
+      AND rowid NOT IN (SELECT bulletRowId FROM tree WHERE id NOTNULL)
     UNION ALL
-    SELECT id, '~~', title FROM entries WHERE id = ?1
+    SELECT NULL, '~~', title FROM entries WHERE id = ?1
   )`;
 
 interface IndexBatch {
@@ -52,14 +53,14 @@ async function prepareIndexBatch(runQuery: RunQuery): Promise<IndexBatch> {
   const statements: SqlStatement[] = [];
   let textLength = 0;
   for (const { id } of entries) {
-    const rows = await runQuery<{ lines: string; fieldIds: string }>(
+    const rows = await runQuery<{ lines: string; bulletRowIds: string }>(
       ENTRY_LINES_SQL,
       [id],
     );
-    const { lines, fieldIds } = rows[0]!;
+    const { lines, bulletRowIds } = rows[0]!;
     statements.push({
-      sql: 'INSERT INTO searchIndex (entryId, lines, fieldIds) VALUES (?, ?, ?)',
-      parameters: [id, normalizeLines(lines), fieldIds],
+      sql: 'INSERT INTO searchIndex (entryId, lines, bulletRowIds) VALUES (?, ?, ?)',
+      parameters: [id, normalizeLines(lines), bulletRowIds],
     });
     textLength += lines.length;
     if (textLength >= MAX_BATCH_TEXT_LENGTH) {
@@ -92,11 +93,14 @@ export async function selectMatchingEntryIds(
 ): Promise<string[]> {
   // instr stops at each copy of the query's first byte, which most letters of a non-Latin
   // script share. Filtering by the bytes after it first halves the time of such a scan.
+  const prefilter =
+    normalizedQuery.charCodeAt(0) > MAX_ASCII_CODE
+      ? 'instr(CAST(lines AS BLOB), substr(CAST(?1 AS BLOB), 2))'
+      : 'true';
   const [row] = await runQuery<{ entryIds: string }>(
     `SELECT json_group_array(id ORDER BY updatedAt DESC) AS entryIds
      FROM searchIndex CROSS JOIN entries ON entries.id = entryId
-     WHERE instr(CAST(lines AS BLOB), substr(CAST(?1 AS BLOB), 2))
-       AND instr(lines, ?1) AND NOT deleted`,
+     WHERE ${prefilter} AND instr(lines, ?1) AND NOT deleted`,
     [normalizedQuery],
   );
   return JSON.parse(row?.entryIds ?? '[]') as string[];
@@ -109,17 +113,14 @@ export async function selectSearchMatches(
   entryIds: string[],
 ): Promise<SearchMatch[]> {
   const entryIdsJson = JSON.stringify(entryIds);
-  // The number of line feeds before the match is the index of its id in fieldIds.
+  // The number of line feeds before the match is its index in bulletRowIds.
   const bullets = await runQuery<{ id: string; entryId: string; text: string }>(
     `WITH matches AS MATERIALIZED (
-       SELECT fieldIds, substr(lines, 1, instr(lines, ?)) AS prefix FROM searchIndex
+       SELECT bulletRowIds, substr(lines, 1, instr(lines, ?)) AS prefix FROM searchIndex
        WHERE entryId IN (SELECT value FROM json_each(?))
      )
-     SELECT id, entryId, text FROM matches CROSS JOIN bullets ON id = substr(
-       fieldIds,
-       1 + ${ID_LENGTH} * (length(prefix) - length(replace(prefix, char(10), ''))),
-       ${ID_LENGTH}
-     )`,
+     SELECT id, entryId, text FROM matches CROSS JOIN bullets
+     ON bullets.rowid = bulletRowIds ->> (length(prefix) - length(replace(prefix, char(10), '')))`,
     [normalizedQuery, entryIdsJson],
   );
   const summaries = await selectEntrySummaries(

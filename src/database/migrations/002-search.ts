@@ -1,10 +1,11 @@
 export const CREATE_SEARCH_TABLES: string[] = [
-  // One row for each entry: its normalized title and bullets, one to a line, and the
-  // concatenated ids of those lines. A write deletes the row, and a search rebuilds it.
+  // One row for each entry: its normalized title and bullets, one to a line, and a JSON array
+  // of those bullets' rowids. A write deletes the row, and a search rebuilds it.
+  // VACUUM can change rowids, so it may run only while this table is empty.
   `CREATE TABLE searchIndex (
     entryId TEXT PRIMARY KEY NOT NULL,
     lines TEXT NOT NULL,
-    fieldIds TEXT NOT NULL
+    bulletRowIds TEXT NOT NULL
   )`,
   `CREATE TRIGGER afterBulletInsert AFTER INSERT ON bullets BEGIN
     DELETE FROM searchIndex WHERE entryId = new.entryId;
