@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,22 +7,19 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DirectionView from './src/components/controls/DirectionView';
 import { useAsyncResource } from './src/components/useAsyncResource';
-import { createI18n } from './src/i18n/createI18n';
 import AppContent from './src/navigation/AppContent';
 import type { Services } from './src/platform/services';
 import ErrorScreen from './src/screens/ErrorScreen';
-import { loadAppStores } from './src/stores/appStores';
+import { getAppInstance } from './src/stores/appInstance';
 
 export default function App({
   services,
 }: {
   services: Services;
 }): ReactElement {
-  const { languageTag, direction } = services.getLocale();
-  const [i18n] = useState(() => createI18n(languageTag));
-  const [stores, retryLoading] = useAsyncResource(
-    useCallback(() => loadAppStores(services, i18n.t), [services, i18n]),
-  );
+  const { direction } = services.getLocale();
+  const { i18n, loadStores } = getAppInstance(services);
+  const [stores, retryLoading] = useAsyncResource(loadStores);
 
   useEffect(() => {
     if (stores.status !== 'loading') {

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import App from '../../App';
 import { readRows } from '../../test/screen/editorRows';
 import { readCards, readHeadings } from '../../test/screen/entryCards';
 import { insertText, readCaret, tapInput } from '../../test/screen/keyboard';
@@ -201,4 +202,19 @@ describe('the device language', () => {
 
     expect(getLayoutDirection(screen.getByText('קניות'))).toBe('rtl');
   });
+});
+
+it('keeps unsaved text when Android mounts the app again', async () => {
+  await render(<App services={device.services} />);
+  await advanceTime();
+  await sendEvent(screen.getByText('Shop'), 'press');
+  failWrites(device);
+  await tapInput(screen.getByDisplayValue('milk'));
+  await insertText(' 2 l');
+
+  await screen.rerender(<App key="second mount" services={device.services} />);
+  await advanceTime();
+
+  await sendEvent(screen.getByText('Shop'), 'press');
+  expect(readRows()).toEqual(['milk 2 l', 'eggs']);
 });

@@ -31,7 +31,8 @@ export async function advanceTime(durationMs = 0) {
 /** Launches the app on `device`, or on a new one. Time stands still until `advanceTime`. */
 export async function renderApp(existingDevice?: TestDevice) {
   const device = existingDevice ?? (await createTestDevice());
-  await render(<App services={device.services} />);
+  // Each launch has its own services object, which still follows changes to the device's.
+  await render(<App services={Object.create(device.services)} />);
   await advanceTime();
   return device;
 }
