@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { generateCode } from '../../server/secrets';
 import {
   JSON_HEADERS,
   signIn,
   type SignedInClient,
 } from '../../test/server/apiClient';
-import { buildBullet } from '../../test/server/fixtures';
+import { buildBullet, buildJpegBytes } from '../../test/server/fixtures';
 import {
   startTestServer,
   type TestServer,
@@ -20,6 +21,14 @@ beforeAll(async () => {
   client = await signIn(server);
 });
 afterAll(() => server.close());
+
+it('keeps a downloaded photo out of HTTP caches', async () => {
+  const upload = await client.uploadPhoto(randomUUID(), buildJpegBytes());
+
+  const download = await client.downloadPhoto(upload.body.remoteKey);
+
+  expect(download.headers['cache-control']).toBe('no-store');
+});
 
 it('generates codes of six digits that start with any digit', () => {
   const codes = Array.from({ length: 1000 }, generateCode);

@@ -86,9 +86,11 @@ export function addMediaRoutes(
     if (!file) {
       throw new RequestError(ERROR_RESPONSES.photoNotFound);
     }
+    // A phone's HTTP cache would keep the photo after the app has removed it.
     return reply
       .type(JPEG_CONTENT_TYPE)
       .header('content-length', file.byteCount)
+      .header('cache-control', 'no-store')
       .send(file.stream);
   });
 }
