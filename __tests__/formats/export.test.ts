@@ -80,7 +80,7 @@ describe('Export all', () => {
     const { name } = await app.createBackup();
 
     expect(listFilePaths(app.device, '/cache')).toEqual([
-      `/cache/export/${name}`,
+      `/cache/share/export/${name}`,
     ]);
   });
 
@@ -173,7 +173,7 @@ describe('sharing one entry', () => {
       await app.shareOutline(buildOutline('- a', { title }), 'markdown');
 
       expect(app.device.state.sharedFiles[0]!.path).toBe(
-        `/cache/shared-entry/${expectedName}`,
+        `/cache/share/entry/${expectedName}`,
       );
     },
   );

@@ -47,7 +47,9 @@ describe('a file with ids', () => {
     const { seedsBullet: before, ...source } = await loadGardenApp();
     const target = await importOnEmptyDevice(await source.createBackup());
     source.stores.database.saveChanges({
-      bullets: [{ before, after: { ...before, text: 'Bulbs' } }],
+      bullets: [
+        { before, after: { ...before, text: `${before.text} and bulbs` } },
+      ],
     });
 
     const result = await target.importFile(await source.createBackup());

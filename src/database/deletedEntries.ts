@@ -24,14 +24,18 @@ export function selectDeletedPage(
   );
 }
 
-/** One entry that `deviceId` deleted before `cutoff` and has not purged. */
+/**
+ * One entry that `deviceId` deleted before `cutoff` and has not purged. None after a
+ * sign-out, because the linked account may hold an edit that restores the entry.
+ */
 export async function selectExpiredEntryId(
   runQuery: RunQuery,
   deviceId: string,
   cutoff: string,
 ): Promise<string | undefined> {
   const [row] = await runQuery<{ id: string }>(
-    `SELECT id FROM entries WHERE ${IS_RESTORABLE} AND deviceId = ? AND updatedAt < ? LIMIT 1`,
+    `SELECT id FROM entries WHERE ${IS_RESTORABLE} AND deviceId = ? AND updatedAt < ?
+     AND (SELECT ownerId IS linkedUserId FROM device) LIMIT 1`,
     [deviceId, cutoff],
   );
   return row?.id;

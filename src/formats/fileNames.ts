@@ -41,3 +41,6 @@ export function convertTitleToBaseName(title: string): string {
 export function getBackupPhotoPath(photoId: string): string {
   return `photos/${photoId}.jpg`;
 }
+
+/** Inside the cache directory. Holds every file that is given to the share sheet. */
+export const SHARE_DIRECTORY = 'share';

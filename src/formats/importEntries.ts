@@ -3,6 +3,7 @@ import {
   buildLocalWriteStatements,
   selectRecordsById,
 } from '../database/recordSql';
+import { yieldInTransaction } from '../database/yieldInTransaction';
 import { UnreadableImageError } from '../photos/renderJpeg';
 import { storePhotoBytes } from '../photos/storePhotoBytes';
 import type { RunQuery, Services, SqlStatement } from '../platform/services';
@@ -15,7 +16,7 @@ import type {
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { omitStoredCopies } from './omitStoredCopies';
 import { planEntryImport, planNewEntry, type EntryPlan } from './planImport';
-import { flatMapBatches, splitIntoBatches } from './batches';
+import { splitIntoBatches } from './batches';
 import type {
   EntryRecords,
   ImportSource,
@@ -49,11 +50,12 @@ async function planBatch(
     collection: Name,
     records: AnyRecord[],
   ): Promise<Map<string, RecordTypes[Name]>> {
-    const stored = await flatMapBatches(
-      records.map(({ id }) => id),
-      ids => selectRecordsById(runQuery, collection, ids),
-    );
-    return new Map(stored.map(record => [record.id, record]));
+    const recordsById = new Map<string, RecordTypes[Name]>();
+    for (const ids of splitIntoBatches(records.map(({ id }) => id))) {
+      const stored = await selectRecordsById(runQuery, collection, ids);
+      stored.forEach(record => recordsById.set(record.id, record));
+    }
+    return recordsById;
   }
   const stored = {
     entries: await selectStored(
@@ -139,23 +141,27 @@ function completePlan(
 
 /** One transaction, serialized in batches so that a very large entry does not block the screen. */
 async function buildTransaction(
+  runQuery: RunQuery,
   recordSets: RecordSet[],
   deviceId: string,
 ): Promise<Transaction> {
   const statements: SqlStatement[] = [];
-  function addStatements<Name extends Collection>(
+  async function addStatements<Name extends Collection>(
     collection: Name,
   ): Promise<RecordTypes[Name][]> {
-    return flatMapBatches(
-      recordSets.flatMap<RecordTypes[Name]>(set => set[collection]),
-      batch => {
-        const versions = batch.map(record => ({ ...record, deviceId }));
-        statements.push(
-          ...buildLocalWriteStatements({ [collection]: versions }),
-        );
-        return versions;
-      },
+    const versions: RecordTypes[Name][] = [];
+    const imported = recordSets.flatMap<RecordTypes[Name]>(
+      set => set[collection],
     );
+    for (const batch of splitIntoBatches(imported)) {
+      const batchVersions = batch.map(record => ({ ...record, deviceId }));
+      statements.push(
+        ...buildLocalWriteStatements({ [collection]: batchVersions }),
+      );
+      versions.push(...batchVersions);
+      await yieldInTransaction(runQuery);
+    }
+    return versions;
   }
   const records = {
     entries: await addStatements('entries'),
@@ -208,6 +214,7 @@ export async function importEntries(
         ? await planBatch(runQuery, batch)
         : batch.map(planNewEntry);
       return buildTransaction(
+        runQuery,
         plans.map(plan => completePlan(plan, localUris, summary)),
         database.getDeviceId(),
       );

@@ -1,7 +1,13 @@
+import {
+  createTextConflictBullet,
+  createTitleConflictBullet,
+} from '../records/conflictBullets';
 import { createRecordSet } from '../records/factories';
 import { getNextTimestamp } from '../records/timestamps';
 import type {
   AnyRecord,
+  Bullet,
+  Entry,
   Collection,
   Photo,
   RecordSet,
@@ -47,7 +53,30 @@ function selectNewPhotoVersion(
     const { bulletId, order, updatedAt } = imported;
     return { ...stored, bulletId, order, updatedAt };
   }
-  return stored.localUri === null ? stored : null;
+  // The server may lack the file too, so it is uploaded.
+  return stored.localUri === null ? { ...stored, uploadState: 'none' } : null;
+}
+
+/**
+ * A later record can hold earlier text, because a collapse or an edit of another bullet also
+ * advances `updatedAt`. Stored text that the new version lacks is therefore kept beside it.
+ */
+function keepReplacedTexts(
+  newEntry: Entry | null,
+  newBullets: Bullet[],
+  stored: StoredRecords,
+): Bullet[] {
+  const conflictBullets = newBullets.map(bullet => {
+    const text = stored.bullets.get(bullet.id)?.text ?? '';
+    return bullet.text.includes(text)
+      ? null
+      : createTextConflictBullet(bullet, text);
+  });
+  const title = newEntry && stored.entries.get(newEntry.id)?.title;
+  if (title && !newEntry.title.includes(title)) {
+    conflictBullets.push(createTitleConflictBullet(newEntry.id, title));
+  }
+  return conflictBullets.filter(bullet => bullet !== null);
 }
 
 /** For records with generated ids, which cannot be stored yet. */
@@ -94,7 +123,13 @@ export function planEntryImport(
     storedState: isAbsent ? 'absent' : 'live',
     records: {
       entries: newEntry ? [newEntry] : [],
-      bullets: newBullets,
+      bullets: [
+        ...newBullets,
+        ...keepReplacedTexts(newEntry, newBullets, stored).map(bullet => ({
+          ...bullet,
+          updatedAt: entry.updatedAt,
+        })),
+      ],
       photos: newPhotos,
     },
   };

@@ -3,7 +3,6 @@ import { selectEntrySizes } from '../database/entrySizes';
 import type { LocalDatabase } from '../database/localDatabase';
 import { createOutlines } from '../outline/createOutlines';
 import type { Outline } from '../outline/types';
-import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { splitIntoBatches } from './batches';
 
 /**
@@ -33,7 +32,6 @@ export async function visitStoredOutlines(
         createOutlines({ ...records, entries }),
         (index + 1) / batches.length,
       );
-      await yieldToEventLoop();
     }
   });
 }

@@ -1,4 +1,7 @@
-import { createBullet } from './factories';
+import {
+  createTextConflictBullet,
+  createTitleConflictBullet,
+} from './conflictBullets';
 import { getNextTimestamp } from './timestamps';
 import type {
   AnyRecord,
@@ -21,9 +24,6 @@ export interface MergeResult<Item> {
   /** A new bullet with the losing text, when both sides changed the text. */
   conflictBullet: Bullet | null;
 }
-
-/** Sorts before the keys that 15 million insertions at the top of a list generate. */
-const LOSING_TITLE_SORT_KEY = 'V00000';
 
 function hasChanged<Item extends AnyRecord>(
   version: Item,
@@ -79,14 +79,9 @@ function mergeEntry(versions: Versions<Entry>): MergeResult<Entry> {
     title: winningText,
     deleted: mergeDeleted(versions, 'updatedAt'),
   };
-  const position = {
-    entryId: record.id,
-    parentId: null,
-    sortKey: LOSING_TITLE_SORT_KEY,
-  };
   return {
     record,
-    conflictBullet: createConflictBullet(record.id, losingText, position),
+    conflictBullet: createTitleConflictBullet(record.id, losingText),
   };
 }
 
@@ -103,7 +98,7 @@ function mergeBullet(versions: Versions<Bullet>): MergeResult<Bullet> {
   };
   return {
     record,
-    conflictBullet: createConflictBullet(record.id, losingText, record),
+    conflictBullet: createTextConflictBullet(record, losingText),
   };
 }
 
@@ -117,20 +112,6 @@ function mergePhoto(versions: Versions<Photo>): MergeResult<Photo> {
     deleted: mergeDeleted(versions, 'bulletId', 'order', 'deleted'),
   };
   return { record, conflictBullet: null };
-}
-
-function createConflictBullet(
-  conflictSourceId: string,
-  text: string,
-  {
-    entryId,
-    parentId,
-    sortKey,
-  }: Pick<Bullet, 'entryId' | 'parentId' | 'sortKey'>,
-): Bullet | null {
-  return text === ''
-    ? null
-    : createBullet({ entryId, parentId, sortKey, text, conflictSourceId });
 }
 
 const FIELD_MERGERS: {

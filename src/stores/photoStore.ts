@@ -169,7 +169,13 @@ export function createPhotoStore(
     const { entry } = editor.outline;
     const target: Target = {
       bulletId,
-      getEditor: () => editors.findEditor(entry.id) ?? editor,
+      getEditor: () => {
+        const newestEditor = editors.findEditor(entry.id);
+        // An editor that opened after the bullet moved to another entry lacks it.
+        return newestEditor?.outline.bulletsById.has(bulletId)
+          ? newestEditor
+          : editor;
+      },
       wasEntryDeleted: entry.deleted,
     };
     // The native picker holds one callback, so a double tap would lose the first.

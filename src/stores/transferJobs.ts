@@ -1,6 +1,10 @@
 import { createEntryFile } from '../formats/entryFile';
 import { readExportContent } from '../formats/exportContent';
-import { BACKUP_NAME_PREFIX, createDatedBaseName } from '../formats/fileNames';
+import {
+  BACKUP_NAME_PREFIX,
+  createDatedBaseName,
+  SHARE_DIRECTORY,
+} from '../formats/fileNames';
 import { importEntries, type ImportSummary } from '../formats/importEntries';
 import { ImportError } from '../formats/importError';
 import { readImportFile } from '../formats/readImportFile';
@@ -33,7 +37,7 @@ async function shareNewFiles(
   directoryName: string,
   writeFiles: (outputDirectory: string) => Promise<SharedFile[]>,
 ): Promise<void> {
-  const outputDirectory = `${fileSystem.cacheDirectory}/${directoryName}`;
+  const outputDirectory = `${fileSystem.cacheDirectory}/${SHARE_DIRECTORY}/${directoryName}`;
   await fileSystem.deletePath(outputDirectory);
   await fileSystem.createDirectory(outputDirectory);
   try {
@@ -50,7 +54,7 @@ export function shareEntryFile(
   format: LineFormat,
 ): Promise<void> {
   // Its own directory, so that it cannot delete an export in progress.
-  return shareNewFiles(services, 'shared-entry', outputDirectory =>
+  return shareNewFiles(services, 'entry', outputDirectory =>
     writeTextFiles(services.fileSystem, outputDirectory, [
       createEntryFile(outline, format, t('common.untitled')),
     ]),

@@ -1,6 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import { getErrorStatus } from '../api/httpClient';
 import { selectDownloads } from '../database/photoTransfers';
+import { UnreadableImageError } from '../photos/renderJpeg';
 import { storePhotoBytes } from '../photos/storePhotoBytes';
 import { createSerialJob, type SerialJob } from './createSerialJob';
 import type { SyncContext } from './syncContext';
@@ -9,8 +10,11 @@ import { writeTransferState } from './writeTransferState';
 /** Ends a run when the cause, such as an outage or a full disk, affects every photo. */
 const MAX_FAILURES_PER_RUN = 3;
 
-/** A run downloads each missing file once, one at a time. It never rejects. */
-export interface DownloadQueue extends SerialJob<void> {
+/**
+ * A run downloads each missing file once, one at a time. It never rejects, and resolves
+ * to whether the device now has every readable file that the server has.
+ */
+export interface DownloadQueue extends SerialJob<boolean> {
   prioritizeDownload: (photoId: string) => void;
 }
 
@@ -50,27 +54,32 @@ export function createDownloadQueue(
     }
   }
 
-  async function downloadMissingPhotos(): Promise<void> {
+  async function downloadMissingPhotos(): Promise<boolean> {
     const remoteKeys = await context.database.runRead(selectDownloads);
     let failureCount = 0;
     for (const photoId of iterateByPriority([...remoteKeys.keys()])) {
       if (!canTransfer() || failureCount === MAX_FAILURES_PER_RUN) {
-        return;
+        return false;
       }
       try {
         await downloadPhoto(context, photoId, remoteKeys.get(photoId)!);
       } catch (error) {
         failureCounts.set(photoId, getFailureCount(photoId) + 1);
-        if (getErrorStatus(error) !== HttpStatusCode.NotFound) {
+        const isPermanent =
+          getErrorStatus(error) === HttpStatusCode.NotFound ||
+          error instanceof UnreadableImageError;
+        if (!isPermanent) {
           failureCount += 1;
         }
       }
     }
+    return failureCount === 0;
   }
 
   const job = createSerialJob(() =>
     downloadMissingPhotos().catch(() => {
       // The database failed. The next sync starts another run.
+      return false;
     }),
   );
 

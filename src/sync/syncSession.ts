@@ -143,7 +143,9 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
           `deleteAccount needs a finished sync, received ${result}`,
         );
       }
-      await downloads.waitUntilIdle();
+      if (!(await downloads.requestRun())) {
+        throw new Error('deleteAccount needs every photo to be downloaded');
+      }
       await context.api.deleteAccount();
     },
     stop: async () => {

@@ -207,6 +207,35 @@ describe('the account section', () => {
     expectText('No entries yet');
   });
 
+  it('disables Sign out during an import', async () => {
+    await signIn();
+    device.services.pickDocument = () => new Promise(() => {});
+
+    await pressButton('Import');
+
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeDisabled();
+  });
+
+  describe('while the data is being removed', () => {
+    beforeEach(async () => {
+      await signIn();
+      server.addFault({ type: 'delay', delayMs: 5000 });
+      await pressButton('Sign out');
+      await pressButton('Remove from this device');
+    });
+
+    it('disables Import', () => {
+      expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+    });
+
+    it('stays in Settings on Back', async () => {
+      await pressButton('Back');
+
+      expectText('Signing out. This takes a moment.');
+      expectText('Themes');
+    });
+  });
+
   it('deletes the account only after a confirmation', async () => {
     await signIn();
     const { userId } = device.state.tokens;

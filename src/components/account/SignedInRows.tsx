@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -36,10 +37,15 @@ export default function SignedInRows({
   email: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { account, settings, services } = useAppStores();
+  const { account, settings, services, transfer, showToast } = useAppStores();
   const { runningAction, syncNow } = useStore(account);
   const lastSyncAt = useStore(settings, state => state.lastSyncAt);
   const { confirmSignOut, confirmAccountDeletion } = useAccountDialogs(email);
+  // Signing out can remove the data, so no import runs and no entry opens meanwhile.
+  const isTransferring = useStore(transfer, state => state.job !== null);
+  usePreventRemove(runningAction === 'signOut', () =>
+    showToast(t('account.signingOut')),
+  );
   const statusLines = [
     lastSyncAt === null
       ? t('account.notSyncedYet')
@@ -61,7 +67,7 @@ export default function SignedInRows({
         icon="signOut"
         label={t('account.signOut')}
         isBusy={runningAction === 'signOut'}
-        disabled={runningAction === 'deleteAccount'}
+        disabled={runningAction === 'deleteAccount' || isTransferring}
         onPress={confirmSignOut}
       />
       <ListRow

@@ -18,9 +18,13 @@ const ROWS: { kind: TransferKind; icon: AppIconName }[] = [
 
 export default function TransferRows(): ReactElement {
   const { t } = useTranslation();
-  const { transfer, showToast } = useAppStores();
+  const { transfer, account, showToast } = useAppStores();
   const { showDialog } = useOverlays();
   const { job, runTransfer } = useStore(transfer);
+  const isSigningOut = useStore(
+    account,
+    state => state.runningAction === 'signOut',
+  );
 
   // The toast and the dialog belong to the app, so they also show after Settings closes.
   async function handlePress(kind: TransferKind): Promise<void> {
@@ -54,7 +58,7 @@ export default function TransferRows(): ReactElement {
               label={label}
               detail={getDetail(kind)}
               isBusy={isBusy}
-              disabled={job !== null && !isBusy}
+              disabled={isSigningOut || (job !== null && !isBusy)}
               onPress={() => void handlePress(kind)}
             />
             {isBusy && <ProgressBar label={label} progress={job.progress} />}

@@ -205,7 +205,11 @@ export function createAccountStore(
       }),
     deleteAccount: () =>
       runAction('deleteAccount', async () => {
-        await (await getSession()).deleteAccount();
+        try {
+          await (await getSession()).deleteAccount();
+        } catch {
+          return showToast(t('account.accountNotDeleted'));
+        }
         await enqueueTask(async () => {
           await stopSession();
           await storage.clearSession({ hasSessionExpired: false });

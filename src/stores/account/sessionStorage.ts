@@ -7,6 +7,7 @@ import {
   prepareAccountLink,
   selectAccountLink,
 } from '../../database/accountLink';
+import { SHARE_DIRECTORY } from '../../formats/fileNames';
 import { getPhotoDirectoryLock } from '../../photos/photoDirectoryLock';
 import { PHOTO_DIRECTORY, resolveLocalUri } from '../../photos/photoFiles';
 import type { Tokens } from '../../platform/services';
@@ -90,6 +91,9 @@ export function createSessionStorage(
         database.resetDeviceId(),
         getPhotoDirectoryLock(fileSystem).runExclusively(() =>
           fileSystem.deletePath(resolveLocalUri(fileSystem, PHOTO_DIRECTORY)),
+        ),
+        fileSystem.deletePath(
+          `${fileSystem.cacheDirectory}/${SHARE_DIRECTORY}`,
         ),
         database.runRead(compactDatabase),
       ]);

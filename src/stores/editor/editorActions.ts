@@ -5,7 +5,11 @@ import { insertLines } from '../../outline/insertCommands';
 import { moveToEntry } from '../../outline/moveCommands';
 import { MAX_PASTED_LINES, parseLines } from '../../outline/parseLines';
 import { positionBullets } from '../../outline/positionBullets';
-import { getLastPosition } from '../../outline/traversal';
+import {
+  getLastPosition,
+  getPhotos,
+  listSubtrees,
+} from '../../outline/traversal';
 import type { Position } from '../../outline/types';
 import type { StoreDependencies } from '../storeDependencies';
 import type { EditorSession } from './editorSession';
@@ -62,7 +66,11 @@ export function moveBulletToEntry(
     // Both entries are saved in the same tick, and therefore in one transaction.
     const { title } = target.entry;
     database.saveChanges(buildChangeSet(target, { title, bullets }));
-    session.applyEdit(moveToEntry(node, entryId, sortKey));
+    // Writing the photos too makes them survive a concurrent purge of the source entry.
+    const photos = listSubtrees([node]).flatMap(({ bullet }) =>
+      getPhotos(session.outline, bullet.id),
+    );
+    session.applyEdit({ ...moveToEntry(node, entryId, sortKey), photos });
     return true;
   });
 }

@@ -71,11 +71,18 @@ export function createOpenEditors(
 
   /** A bullet that another device moved into the entry has photos that are already stored. */
   function loadPhotos(session: EditorSession, bulletIds: string[]): void {
-    void database.runRead(async runQuery => {
-      const storedPhotos = await selectBulletPhotos(runQuery, bulletIds);
-      const photos = [...storedPhotos, ...database.listUnsavedRecords().photos];
-      session.receiveRecords(createRecordSet({ photos }));
-    });
+    database
+      .runRead(async runQuery => {
+        const storedPhotos = await selectBulletPhotos(runQuery, bulletIds);
+        const photos = [
+          ...storedPhotos,
+          ...database.listUnsavedRecords().photos,
+        ];
+        session.receiveRecords(createRecordSet({ photos }));
+      })
+      .catch(() => {
+        // The photos show when the entry is next opened.
+      });
   }
 
   function createEditor(outline: Outline, isNew: boolean): Editor {
