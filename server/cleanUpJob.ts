@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyBaseLogger } from 'fastify';
 import { deleteExpiredTokens } from './database/accountQueries';
 import { deleteExpiredCodes } from './database/codeQueries';
@@ -9,7 +10,7 @@ import {
 import type { MediaStore } from './mediaStore';
 import type { Services } from './services';
 
-const CLEAN_UP_INTERVAL_MS = 60 * 60 * 1000;
+const CLEAN_UP_INTERVAL_MS = millisecondsInHour;
 
 export async function deleteExpiredData(
   database: Database,

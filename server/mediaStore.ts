@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
 /** Far longer than any upload, which another instance may still be writing. */
-const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const TEMPORARY_FILE_LIFETIME_MS = millisecondsInDay;
 
 /** Both fields are validated UUIDs, so they are safe as path segments. */
 export interface MediaFileKey {

@@ -23,7 +23,7 @@ const settingsSchema = z.object({
     )
     .transform(Number),
   HOST: z.string().min(1, 'must not be empty').default('127.0.0.1'),
-  /** Comma-separated IP addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated IP addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z
     .enum(

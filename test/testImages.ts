@@ -1,11 +1,11 @@
-import { getResizedSize, type ImageSize } from '../dev/standIns/imageSize';
+import { getScaledSize, type Size } from '../src/utils/imageSize';
 import type { FileSystem, Services } from '../src/platform/services';
 
 const JPEG_START = [0xff, 0xd8, 0xff];
 const JPEG_END = [0xff, 0xd9];
 
 /** A file with JPEG markers that holds only its size and a label, in place of pixels. */
-export function encodeTestImage(image: ImageSize & { label?: string }) {
+export function encodeTestImage(image: Size & { label?: string }) {
   return Uint8Array.from([
     ...JPEG_START,
     ...Buffer.from(JSON.stringify(image)),
@@ -35,7 +35,7 @@ export function createTestImageDecoder(
         if (isReleased) {
           throw new Error('saveJpeg was called after release');
         }
-        const size = getResizedSize(image, resize);
+        const size = getScaledSize(image, resize);
         fileCount += 1;
         const path = `${fileSystem.cacheDirectory}/rendered-${fileCount}.jpg`;
         await fileSystem.writeBytes(

@@ -3,7 +3,7 @@ import {
   TRANSACTION_RECORD_COUNT,
 } from '../../src/formats/importEntries';
 import { formatEntryAsText } from '../../src/outline/formatText';
-import { failWrites } from '../../test/formats/failWrites';
+import { failWritesAfter } from '../../test/formats/failWritesAfter';
 import { loadGardenApp } from '../../test/formats/gardenApp';
 import {
   importOnEmptyDevice,
@@ -57,7 +57,7 @@ describe.each(['kill', 'full disk'] as const)(
 
         for (let allowedCount = 0; ; allowedCount += 1) {
           const { device, importFile } = await loadTransferApp();
-          const endFault = failWrites(device, fault, allowedCount);
+          const endFault = failWritesAfter(device, fault, allowedCount);
           const { status } = await importFile(file);
           endFault();
           if (status === 'imported') {
@@ -93,7 +93,7 @@ it.each(['export', 'backup'] as const)(
 
     let allowedCount = 0;
     for (; ; allowedCount += 1) {
-      const endFault = failWrites(device, 'full disk', allowedCount);
+      const endFault = failWritesAfter(device, 'full disk', allowedCount);
       const result = await runTransfer(kind);
       endFault();
       if (result.status === 'exported') {

@@ -28,6 +28,14 @@ it('acceptance check 12: Dark applies to every screen at once and after a restar
   await chooseTheme('Dark');
   expect(screen.getByText('Settings')).toHaveStyle(DARK_TEXT);
 
+  await pressButton('Sign in to sync');
+  expect(screen.getByLabelText('E-mail')).toHaveStyle(DARK_TEXT);
+
+  await pressButton('Back');
+  await pressButton('Recently deleted');
+  expect(screen.getByText('Recently deleted')).toHaveStyle(DARK_TEXT);
+
+  await pressButton('Back');
   await pressButton('Back');
   expect(screen.getByText('Dotleaf')).toHaveStyle(DARK_TEXT);
 

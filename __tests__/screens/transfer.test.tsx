@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { failWrites } from '../../test/formats/failWrites';
+import { failWritesAfter } from '../../test/formats/failWritesAfter';
 import { readFixture } from '../../test/formats/readFixture';
 import {
   readSharedFiles,
@@ -150,7 +150,7 @@ it('shows nothing when the picker is cancelled', async () => {
 });
 
 it('reports a full disk during an export', async () => {
-  failWrites(await renderSettingsWithEntry(), 'full disk', 0);
+  failWritesAfter(await renderSettingsWithEntry(), 'full disk', 0);
 
   await runJob('Export all');
 
@@ -173,7 +173,7 @@ it.each([
 it('reports a full disk while sharing an entry', async () => {
   const { device } = await renderEditor('- a');
   await pressButton('More');
-  failWrites(device, 'full disk', 0);
+  failWritesAfter(device, 'full disk', 0);
 
   await runJob('Share as text');
 

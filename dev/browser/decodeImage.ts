@@ -1,5 +1,5 @@
 import type { DecodedImage, FileSystem } from '../../src/platform/services';
-import { getResizedSize } from '../standIns/imageSize';
+import { getScaledSize } from '../../src/utils/imageSize';
 import { writeCacheFile } from './fileDialogs';
 
 export async function decodeImage(
@@ -11,7 +11,7 @@ export async function decodeImage(
     width: bitmap.width,
     height: bitmap.height,
     saveJpeg: async ({ resize, quality }) => {
-      const { width, height } = getResizedSize(bitmap, resize);
+      const { width, height } = getScaledSize(bitmap, resize);
       const canvas = new OffscreenCanvas(width, height);
       const context = canvas.getContext('2d')!;
       context.imageSmoothingQuality = 'high';

@@ -8,7 +8,7 @@ export interface AuthorizationOptions {
   tokens: Tokens;
   signal?: AbortSignal;
   onTokensRefreshed?: (tokens: Tokens) => void;
-  /** Called when a refresh does not cure a 401. The request also rejects. */
+  /** Called when a refresh does not resolve a 401. The request also rejects. */
   onSessionExpired?: () => void;
 }
 

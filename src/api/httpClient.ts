@@ -30,6 +30,6 @@ export function getErrorStatus(error: unknown): HttpStatusCode | undefined {
 }
 
 /** True for a connection failure or a timeout. */
-export function isNetworkError(error: unknown): boolean {
+export function isConnectionFailure(error: unknown): boolean {
   return axios.isAxiosError(error) && error.response === undefined;
 }

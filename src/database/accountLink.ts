@@ -1,6 +1,5 @@
 import { COLLECTIONS } from '../../protocol/records';
 import type { RunQuery, SqlStatement } from '../platform/services';
-import { ENTRY_HAS_CONTENT } from './entrySummaries';
 import type { Transaction } from './localDatabase';
 import {
   buildQueuedUploadsWrite,
@@ -28,14 +27,6 @@ export async function selectAccountLink(
     'SELECT ownerId, linkedUserId FROM device',
   );
   return link!;
-}
-
-/** The number of entries that Home lists. */
-export async function selectEntryCount(runQuery: RunQuery): Promise<number> {
-  const [row] = await runQuery<{ entryCount: number }>(
-    `SELECT count(*) AS entryCount FROM entries WHERE deleted = 0 AND ${ENTRY_HAS_CONTENT}`,
-  );
-  return row!.entryCount;
 }
 
 export function buildOwnerStatements(ownerId: string | null): SqlStatement[] {
@@ -82,29 +73,4 @@ export async function prepareAccountLink(
     ],
     records: reset?.records,
   };
-}
-
-/** Returns the database to its state at installation. */
-export function buildDataRemoval(): Transaction {
-  const tables = [
-    'searchIndex',
-    'entryPreferences',
-    'syncCursors',
-    'device',
-    ...COLLECTIONS,
-  ];
-  return {
-    statements: [
-      ...tables.map(table => ({ sql: `DELETE FROM ${table}` })),
-      { sql: 'INSERT INTO device DEFAULT VALUES' },
-    ],
-    // No record has a new version, but the subscribed lists must reload.
-    records: {},
-  };
-}
-
-/** Deleted rows stay readable in free pages and in the write-ahead log until this runs. */
-export async function compactDatabase(runQuery: RunQuery): Promise<void> {
-  await runQuery('VACUUM');
-  await runQuery('PRAGMA wal_checkpoint(TRUNCATE)');
 }

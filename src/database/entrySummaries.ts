@@ -90,3 +90,11 @@ export function selectRecentEntries(
     [limit],
   );
 }
+
+/** The number of entries that Home lists. */
+export async function selectEntryCount(runQuery: RunQuery): Promise<number> {
+  const [row] = await runQuery<{ entryCount: number }>(
+    `SELECT count(*) AS entryCount FROM entries WHERE deleted = 0 AND ${ENTRY_HAS_CONTENT}`,
+  );
+  return row!.entryCount;
+}

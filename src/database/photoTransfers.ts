@@ -54,7 +54,7 @@ export async function selectDownloads(
 }
 
 /** Stores `localUri` and `uploadState`, which need no push. */
-export function buildTransferStateWrite(photos: Photo[]): Transaction {
+export function buildPhotoFileStateWrite(photos: Photo[]): Transaction {
   return {
     statements: photos.map(({ id, localUri, uploadState }) => ({
       sql: 'UPDATE photos SET localUri = ?, uploadState = ? WHERE id = ?',
@@ -65,7 +65,7 @@ export function buildTransferStateWrite(photos: Photo[]): Transaction {
 }
 
 export function buildQueuedUploadsWrite(photos: Photo[]): Transaction {
-  return buildTransferStateWrite(
+  return buildPhotoFileStateWrite(
     photos.map(photo => ({ ...photo, uploadState: 'queued' })),
   );
 }

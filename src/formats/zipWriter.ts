@@ -1,3 +1,4 @@
+// Despite its name, this entry point only leaves out fflate's use of Node's worker threads.
 import { Zip, ZipPassThrough } from 'fflate/browser';
 import type { FileSystem } from '../platform/services';
 

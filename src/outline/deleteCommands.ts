@@ -10,6 +10,7 @@ import {
   fitsAtDepth,
   getChildDepth,
   getLastPosition,
+  getNextPhotoOrder,
   getPhotos,
   getPositionAfter,
   isBulletEmpty,
@@ -79,7 +80,7 @@ function joinWithRowAbove(outline: Outline, node: BulletNode): Edit | null {
     target === node.parent
       ? getPositionAfter(outline, node)
       : getLastPosition(outline, target);
-  const firstOrder = (targetPhotos.at(-1)?.order ?? -1) + 1;
+  const firstOrder = getNextPhotoOrder(outline, targetId);
   const { completed } = (isBulletEmpty(outline, target) ? node : target).bullet;
   return {
     bullets: [

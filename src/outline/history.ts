@@ -1,6 +1,6 @@
 import type { Edit } from './types';
 
-export const MAX_UNDO_STEPS = 100;
+const MAX_UNDO_STEPS = 100;
 
 /** Each step is the edit that reverts one user action. */
 export interface History {

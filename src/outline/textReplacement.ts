@@ -5,7 +5,7 @@ export interface TextRange {
   end: number;
 }
 
-/** `text` takes the place of the range. */
+/** `text` replaces the range. */
 export interface Replacement extends TextRange {
   text: string;
 }

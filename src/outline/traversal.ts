@@ -18,6 +18,10 @@ export function getPhotos(
   return outline.photosByBulletId.get(bulletId) ?? NO_PHOTOS;
 }
 
+export function getNextPhotoOrder(outline: Outline, bulletId: string): number {
+  return (getPhotos(outline, bulletId).at(-1)?.order ?? -1) + 1;
+}
+
 /** The text of a bullet, or the title when `fieldId` is the entry's id. */
 export function getFieldText(outline: Outline, fieldId: string): string {
   return fieldId === outline.entry.id

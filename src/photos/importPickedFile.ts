@@ -1,11 +1,12 @@
 import type { Services } from '../platform/services';
+import type { Size } from '../utils/imageSize';
 import {
   discardPhotoFiles,
   installPhotoFiles,
   writeToPhotoDirectory,
 } from './installPhotoFiles';
 import { deleteUnusedFiles, getLocalUri } from './photoFiles';
-import { getPhotoResize, type Size } from './photoSizes';
+import { getPhotoResize } from './photoSizes';
 import { renderJpeg } from './renderJpeg';
 
 /** The fields of a photo record that describe its file. */

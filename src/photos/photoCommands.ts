@@ -1,4 +1,4 @@
-import { getPhotos } from '../outline/traversal';
+import { getNextPhotoOrder } from '../outline/traversal';
 import type { Edit, Outline } from '../outline/types';
 import { UNSAVED_TIMESTAMP } from '../records/timestamps';
 import type { Photo } from '../records/types';
@@ -27,7 +27,7 @@ export function appendPhoto(
   bulletId: string,
   file: PhotoFile,
 ): Edit {
-  const order = (getPhotos(outline, bulletId).at(-1)?.order ?? -1) + 1;
+  const order = getNextPhotoOrder(outline, bulletId);
   return { photos: [createPhoto(file, bulletId, order)] };
 }
 

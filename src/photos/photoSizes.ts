@@ -1,9 +1,5 @@
 import type { JpegOptions } from '../platform/services';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../utils/imageSize';
 
 /** In density-independent pixels. */
 export const THUMBNAIL_HEIGHT = 72;

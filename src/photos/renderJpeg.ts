@@ -5,7 +5,7 @@ import type {
   Services,
 } from '../platform/services';
 import { deleteUnusedFiles } from './photoFiles';
-import type { Size } from './photoSizes';
+import type { Size } from '../utils/imageSize';
 
 const JPEG_QUALITY = 0.7;
 const JPEG_END_MARKER = [0xff, 0xd9];

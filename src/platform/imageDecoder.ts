@@ -3,28 +3,9 @@ import {
   SaveFormat,
   type ImageRef,
 } from 'expo-image-manipulator';
+import { getScaledSize, type Size } from '../utils/imageSize';
 import { getFilePath } from './fileUri';
 import type { DecodedImage, JpegFile, JpegOptions } from './services';
-
-interface Size {
-  width: number;
-  height: number;
-}
-
-/** Given one side, Android truncates the other and throws when that gives 0. */
-function getScaledSize(
-  image: Size,
-  resize: NonNullable<JpegOptions['resize']>,
-): Size {
-  const scale =
-    'width' in resize
-      ? resize.width / image.width
-      : resize.height / image.height;
-  return {
-    width: Math.max(1, Math.round(image.width * scale)),
-    height: Math.max(1, Math.round(image.height * scale)),
-  };
-}
 
 async function renderImage(
   source: string | ImageRef,
@@ -48,6 +29,7 @@ async function saveJpeg(
 ): Promise<JpegFile> {
   const scaledImage = await renderImage(
     image,
+    // Given one side, Android truncates the other and throws when that gives 0.
     resize && getScaledSize(image, resize),
   );
   try {

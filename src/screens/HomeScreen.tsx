@@ -14,7 +14,7 @@ import ScreenHeader from '../components/ScreenHeader';
 import ShortcutView from '../components/ShortcutView';
 import type { ScreenProps } from '../navigation/routes';
 import { useRouteActions } from '../navigation/useRouteActions';
-import { createEntryListStore } from '../stores/entryActions';
+import { createEntryListStore } from '../stores/entryListStore';
 import { usePalette } from '../theme/usePalette';
 
 export default function HomeScreen({

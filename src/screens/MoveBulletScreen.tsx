@@ -10,7 +10,7 @@ import ScreenHeader from '../components/ScreenHeader';
 import type { EntrySummary } from '../database/entrySummaries';
 import type { ScreenProps } from '../navigation/routes';
 import { moveBulletToEntry } from '../stores/editor/editorActions';
-import { createEntryListStore } from '../stores/entryActions';
+import { createEntryListStore } from '../stores/entryListStore';
 
 /** Picks the entry that a bullet of the Editor below this screen moves to. */
 export default function MoveBulletScreen({

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppStores } from '../components/appContext';
@@ -16,7 +17,8 @@ export default function PhotoViewerScreen({
   navigation,
 }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { entryId, bulletId, photoId } = route.params;
-  const { editors, showToast, t } = useAppStores();
+  const { t } = useTranslation();
+  const { editors, showToast } = useAppStores();
   // Only the Editor opens this screen, and it stays mounted below it.
   const [editor] = useState(() => editors.findEditor(entryId)!);
   const photos = useStore(editor.store, () =>

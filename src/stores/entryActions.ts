@@ -1,11 +1,9 @@
-import { selectHomePage, type EntrySummary } from '../database/entrySummaries';
 import { loadEntry, loadOutline } from '../database/loadOutline';
 import { formatEntryAsText } from '../outline/formatText';
 import type { RunQuery } from '../platform/services';
 import { formatTimestamp } from '../records/timestamps';
 import type { Entry } from '../records/types';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
-import { createPagedListStore, type PagedListStore } from './pagedListStore';
 import type { StoreDependencies } from './storeDependencies';
 
 /** Actions on an entry that is not open in the Editor. */
@@ -14,15 +12,6 @@ export interface EntryActions {
   /** Marks only the entry, so that Recently deleted can restore it whole. */
   deleteEntry: (entryId: string) => Promise<void>;
   copyEntry: (entryId: string) => Promise<void>;
-}
-
-/** The entries in Home's order. */
-export function createEntryListStore({
-  database,
-}: StoreDependencies): PagedListStore<EntrySummary> {
-  return createPagedListStore(range =>
-    database.runRead(runQuery => selectHomePage(runQuery, range)),
-  );
 }
 
 export function copyText(

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PageRange } from '../database/entrySummaries';
 import { createSerialQueue } from '../utils/createSerialQueue';
 
-export const PAGE_SIZE = 30;
+export const PAGE_ITEM_COUNT = 30;
 
 export interface PagedListState<Item> {
   items: Item[];
@@ -39,13 +39,14 @@ export function createPagedListStore<Item>(
       reloadItems: () =>
         (queuedReload ??= enqueueTask(() => {
           queuedReload = null;
-          const pageCount = Math.ceil(get().items.length / PAGE_SIZE) || 1;
-          return appendPage([], pageCount * PAGE_SIZE);
+          const pageCount =
+            Math.ceil(get().items.length / PAGE_ITEM_COUNT) || 1;
+          return appendPage([], pageCount * PAGE_ITEM_COUNT);
         })),
       loadNextPage: () =>
         enqueueTask(async () => {
           if (get().hasMore) {
-            await appendPage(get().items, PAGE_SIZE);
+            await appendPage(get().items, PAGE_ITEM_COUNT);
           }
         }),
     };

@@ -9,7 +9,7 @@ import {
 import { normalizeText } from '../search/normalizeText';
 import type { StoreDependencies } from './storeDependencies';
 
-export const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 const RESULT_PAGE_SIZE = 15;
 const RECENT_ENTRY_COUNT = 10;
 

@@ -11,14 +11,12 @@ import {
   type TransferResult,
 } from './transferJobs';
 
-export type ShareFormat = LineFormat;
-
 export interface TransferState {
   /** The export, backup or import in progress. `progress` is between 0 and 1. */
   job: { kind: TransferKind; progress: number } | null;
   /** Never rejects. A call made while a job runs is cancelled. */
   runTransfer: (kind: TransferKind) => Promise<TransferResult>;
-  shareEntry: (outline: Outline, format: ShareFormat) => Promise<void>;
+  shareEntry: (outline: Outline, format: LineFormat) => Promise<void>;
 }
 
 export type TransferStore = StoreApi<TransferState>;

@@ -5,7 +5,7 @@ import { UnreadableImageError } from '../photos/renderJpeg';
 import { storePhotoBytes } from '../photos/storePhotoBytes';
 import { createSerialJob, type SerialJob } from './createSerialJob';
 import type { SyncContext } from './syncContext';
-import { writeTransferState } from './writeTransferState';
+import { writePhotoFileState } from './writePhotoFileState';
 
 /** Ends a run when the cause, such as an outage or a full disk, affects every photo. */
 const MAX_FAILURES_PER_RUN = 3;
@@ -25,7 +25,7 @@ async function downloadPhoto(
 ): Promise<void> {
   const bytes = await context.api.downloadPhoto(remoteKey);
   const localUri = await storePhotoBytes(context.services, photoId, bytes);
-  await writeTransferState(context, photoId, { localUri });
+  await writePhotoFileState(context, photoId, { localUri });
 }
 
 export function createDownloadQueue(

@@ -1,5 +1,5 @@
 import { createAccountApi } from '../api/accountApi';
-import { isNetworkError } from '../api/httpClient';
+import { isConnectionFailure } from '../api/httpClient';
 import type { LocalDatabase } from '../database/localDatabase';
 import { selectUnsentCounts } from '../database/unsentRecords';
 import type { Services, Tokens } from '../platform/services';
@@ -77,7 +77,7 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   let firstSync: Promise<SyncResult> | undefined;
 
   function classifyFailure(error: unknown): SyncResult {
-    if (!isNetworkError(error)) {
+    if (!isConnectionFailure(error)) {
       return 'failed';
     }
     return scheduler.isOnline() ? 'unreachable' : 'offline';

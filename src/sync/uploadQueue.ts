@@ -1,7 +1,7 @@
 import type { Transaction } from '../database/localDatabase';
 import {
   buildQueuedUploadsWrite,
-  buildTransferStateWrite,
+  buildPhotoFileStateWrite,
   selectFailedUploads,
   selectNextUpload,
   type PhotoUpload,
@@ -13,9 +13,9 @@ import type { Photo } from '../records/types';
 import { buildLocalWrite, createRestoredRecord } from './buildLocalWrite';
 import { createSerialJob, type SerialJob } from './createSerialJob';
 import type { SyncContext } from './syncContext';
-import { writeTransferState } from './writeTransferState';
+import { writePhotoFileState } from './writePhotoFileState';
 
-export const UPLOAD_RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
+const UPLOAD_RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
 
 /** A run uploads, one at a time, each photo that is not waiting for a retry. It never rejects. */
 export interface UploadQueue extends SerialJob<void> {
@@ -38,7 +38,7 @@ async function prepareUploadCompletion(
   }
   const photos: Photo[] = [{ ...photo, remoteKey, uploadState: 'done' }];
   if (remoteKey === photo.remoteKey) {
-    return buildTransferStateWrite(photos);
+    return buildPhotoFileStateWrite(photos);
   }
   // A new photo restores its bullet, whose tombstone other devices may have removed.
   const [bullet] = await selectRecordsById(runQuery, 'bullets', [
@@ -54,7 +54,7 @@ async function uploadPhoto(
   { id, localUri }: PhotoUpload,
 ): Promise<void> {
   const { api, database, services } = context;
-  await writeTransferState(context, id, { uploadState: 'uploading' });
+  await writePhotoFileState(context, id, { uploadState: 'uploading' });
   const path = resolveLocalUri(services.fileSystem, localUri);
   const bytes = await services.fileSystem.readBytes(path);
   const remoteKey = await api.uploadPhoto(id, bytes);
@@ -80,7 +80,7 @@ export function createUploadQueue(
     if (canTransfer()) {
       if (delayMs === undefined) {
         retryCounts.delete(photoId);
-        return writeTransferState(context, photoId, { uploadState: 'failed' });
+        return writePhotoFileState(context, photoId, { uploadState: 'failed' });
       }
       const timer = setTimeout(() => {
         retryTimers.delete(photoId);
@@ -89,7 +89,7 @@ export function createUploadQueue(
       retryTimers.set(photoId, timer);
       retryCounts.set(photoId, retryCount + 1);
     }
-    return writeTransferState(context, photoId, { uploadState: 'queued' });
+    return writePhotoFileState(context, photoId, { uploadState: 'queued' });
   }
 
   async function uploadQueuedPhotos(): Promise<void> {
@@ -121,7 +121,7 @@ export function createUploadQueue(
   return {
     ...job,
     retryUpload: async photoId => {
-      await writeTransferState(context, photoId, { uploadState: 'queued' });
+      await writePhotoFileState(context, photoId, { uploadState: 'queued' });
       await job.requestRun();
     },
     retryAllUploads: async () => {

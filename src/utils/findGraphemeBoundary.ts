@@ -1,4 +1,4 @@
-/** A longer cluster is a pile of combining marks, which may be divided. */
+/** A longer cluster is a sequence of combining marks, which may be divided. */
 const MAX_GRAPHEME_LENGTH = 40;
 
 const ZERO_WIDTH_JOINER = '\u200d';

@@ -2,7 +2,7 @@ import { selectRecords } from '../../src/database/recordSql';
 import { visitStoredOutlines } from '../../src/formats/visitStoredOutlines';
 import type { Outline } from '../../src/outline/types';
 import type { Bullet, Photo } from '../../src/records/types';
-import type { ShareFormat } from '../../src/stores/transferStore';
+import type { LineFormat } from '../../src/formats/types';
 import { formatOutline } from '../buildOutline';
 import { storePhotos } from '../photos/storePhotos';
 import {
@@ -101,7 +101,7 @@ export async function loadTransferApp(existingDevice?: TestDevice) {
       await runTransfer('backup');
       return readSharedFiles(device)[0]!;
     },
-    shareOutline: async (outline: Outline, format: ShareFormat) => {
+    shareOutline: async (outline: Outline, format: LineFormat) => {
       await shareEntry(outline, format);
       return readSharedFiles(device)[0]!;
     },

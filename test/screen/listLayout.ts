@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, sendEvent } from './renderApp';
 
-export const LIST_WIDTH = 390;
+const LIST_WIDTH = 390;
 export const LIST_HEIGHT = 600;
 export const ROW_HEIGHT = 44;
 export const FRAME_DURATION_MS = 17;

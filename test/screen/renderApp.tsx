@@ -8,7 +8,7 @@ import {
   runPendingCommands,
 } from './FakeTextInput';
 
-export const TEST_TIME = '2027-01-08T09:41:00.000Z';
+const TEST_TIME = '2027-01-08T09:41:00.000Z';
 
 beforeEach(() => {
   jest.useFakeTimers({

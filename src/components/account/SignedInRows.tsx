@@ -1,35 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import {
-  selectUnsentCounts,
-  type UnsentCounts,
-} from '../../database/unsentRecords';
 import { formatDate } from '../../i18n/formatDate';
 import { useAppStores } from '../appContext';
 import ListRow from '../controls/ListRow';
-import { useReloadWhileFocused } from '../useReloadWhileFocused';
 import { describeUnsentCounts, useAccountDialogs } from './useAccountDialogs';
-
-function useUnsentCounts(): UnsentCounts {
-  const { database, account } = useAppStores();
-  const [counts, setCounts] = useState({ changeCount: 0, photoCount: 0 });
-  const reloadCounts = useCallback(
-    () =>
-      database.runRead(selectUnsentCounts).then(setCounts, () => {
-        // The previous counts stay on screen.
-      }),
-    [database],
-  );
-  useReloadWhileFocused(reloadCounts);
-  // A push changes no record's fields, so only the account store reports it.
-  useEffect(
-    () => account.subscribe(() => void reloadCounts()),
-    [account, reloadCounts],
-  );
-  return counts;
-}
+import { useUnsentCounts } from './useUnsentCounts';
 
 export default function SignedInRows({
   email,

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET_SIZE, type ColorName } from '../../theme/tokens';
+import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import AppIcon, { type AppIconName } from './AppIcon';
 import Touchable from './Touchable';
 
 interface IconButtonProps {
   icon: AppIconName;
   label: string;
-  color?: ColorName;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -15,7 +14,6 @@ interface IconButtonProps {
 export default function IconButton({
   icon,
   label,
-  color,
   disabled,
   onPress,
 }: IconButtonProps): ReactElement {
@@ -26,7 +24,7 @@ export default function IconButton({
       onPress={onPress}
       style={styles.button}
     >
-      <AppIcon name={icon} color={color} />
+      <AppIcon name={icon} />
     </Touchable>
   );
 }

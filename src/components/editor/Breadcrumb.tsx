@@ -8,6 +8,7 @@ import AppIcon from '../controls/AppIcon';
 import AppText from '../controls/AppText';
 import Touchable from '../controls/Touchable';
 import { useEditor, useEditorValue } from './editorContext';
+import { getBulletLabel, getTitleLabel } from './labels';
 
 /** The way back from a zoomed bullet: the entry, then each ancestor. */
 export default function Breadcrumb(): ReactElement {
@@ -19,11 +20,11 @@ export default function Breadcrumb(): ReactElement {
   const links = [
     {
       bulletId: null,
-      label: outline.entry.title.trim() || t('common.untitled'),
+      label: getTitleLabel(outline.entry, t),
     },
     ...(viewRoot ? listAncestors(viewRoot) : []).map(({ bullet }) => ({
       bulletId: bullet.id,
-      label: bullet.text.trim() || t('editor.bullet'),
+      label: getBulletLabel(bullet, t),
     })),
   ];
 

@@ -12,6 +12,7 @@ import Breadcrumb from './Breadcrumb';
 import { useEditor, useEditorValue } from './editorContext';
 import FieldInput from './FieldInput';
 import { useInputKey } from './useInputKey';
+import { getBulletLabel } from './labels';
 
 /** The title input or, while zoomed in, the breadcrumb and the zoomed bullet. */
 export default function EntryHeading(): ReactElement {
@@ -39,7 +40,7 @@ export default function EntryHeading(): ReactElement {
             numberOfLines={6}
             style={[styles.text, completed && COMPLETED_TEXT_STYLE]}
           >
-            {text.trim() || t('editor.bullet')}
+            {getBulletLabel(zoomedBullet, t)}
           </AppText>
           <PhotoStrip bulletId={id} />
         </DirectionView>

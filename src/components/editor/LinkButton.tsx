@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAppStores } from '../appContext';
 import AppIcon from '../controls/AppIcon';
@@ -13,7 +14,8 @@ export default function LinkButton({
   url,
   style,
 }: LinkButtonProps): ReactElement {
-  const { services, showToast, t } = useAppStores();
+  const { t } = useTranslation();
+  const { services, showToast } = useAppStores();
   const handlePress = (): void => {
     services.openUrl(url).catch(() => showToast(t('editor.openLinkFailed')));
   };

@@ -7,11 +7,12 @@ import type { Edit, Outline } from '../../outline/types';
 import type { AppStores } from '../../stores/appStores';
 import { setHidesCompleted } from '../../stores/editor/editorActions';
 import type { Editor } from '../../stores/editor/openEditors';
-import type { ShareFormat } from '../../stores/transferStore';
+import type { LineFormat } from '../../formats/types';
 import type { AppIconName } from '../controls/AppIcon';
 import type { Menu, MenuItem } from '../overlays/overlayContext';
+import { getTitleLabel } from './labels';
 
-const SHARE_FORMATS: ShareFormat[] = ['text', 'markdown', 'opml'];
+const SHARE_FORMATS: LineFormat[] = ['text', 'markdown', 'opml'];
 
 export function buildMoreMenu(stores: AppStores, editor: Editor): Menu {
   const { t, transfer } = stores;
@@ -30,7 +31,7 @@ export function buildMoreMenu(stores: AppStores, editor: Editor): Menu {
   });
 
   return {
-    title: outline.entry.title.trim() || t('common.untitled'),
+    title: getTitleLabel(outline.entry, t),
     items: [
       {
         icon: hidesCompleted ? 'show' : 'hide',

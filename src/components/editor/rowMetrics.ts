@@ -29,7 +29,7 @@ export function getGlyphOffset(listWidth: number, depth: number): number {
   return columnMargin + ROW_MARGIN + depth * INDENT_WIDTH;
 }
 
-/** Returns a function that guesses the height of a row that has not been rendered yet. */
+/** Returns a function that estimates the height of a row that has not been rendered yet. */
 export function createRowHeightEstimator(
   outline: Outline,
 ): (row: Row) => number {

@@ -9,6 +9,7 @@ import { copyText } from '../../stores/entryActions';
 import { useAppStores } from '../appContext';
 import { useOverlays } from '../overlays/overlayContext';
 import { useEditor } from './editorContext';
+import { getBulletLabel } from './labels';
 
 export interface BulletMenu {
   showBulletMenu: (bulletId: string) => void;
@@ -56,10 +57,10 @@ export function useBulletMenu(): BulletMenu {
       if (!node) {
         return;
       }
-      const { entryId, text, completed } = node.bullet;
+      const { entryId, completed } = node.bullet;
       editor.inputs.clearFocus();
       showMenu({
-        title: text.trim() || t('editor.bullet'),
+        title: getBulletLabel(node.bullet, t),
         items: [
           {
             icon: 'zoom',

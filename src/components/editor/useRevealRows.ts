@@ -3,7 +3,7 @@ import { useEditor, useEditorValue } from './editorContext';
 import type { ListViewport } from './listViewport';
 import { GLYPH_SIZE } from './rowMetrics';
 
-export const HIGHLIGHT_DURATION_MS = 2000;
+const HIGHLIGHT_DURATION_MS = 2000;
 /** A revealed row is this far down the list, where the keyboard does not cover it. */
 const REVEAL_POSITION = 0.25;
 const MIN_VISIBLE_HEIGHT = GLYPH_SIZE * 0.75;

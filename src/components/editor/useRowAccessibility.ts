@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
 import {
   indentBullet,
@@ -27,7 +28,8 @@ export function useRowAccessibility(
   { bulletId, depth, hasChildren, hiddenCount }: Row,
   isCompleted: boolean,
 ): RowAccessibility {
-  const { t, showToast } = useAppStores();
+  const { t } = useTranslation();
+  const { showToast } = useAppStores();
   const editor = useEditor();
   const { showBulletMenu, deleteBullet } = useBulletMenu();
   const isCollapsed = hiddenCount > 0;

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppStores } from '../appContext';
 import { useOverlays } from '../overlays/overlayContext';
 
 /** Opens the dialog about denied album permission when it mounts. */
 export default function PermissionDialog(): null {
-  const { photos, services, showToast, t } = useAppStores();
+  const { t } = useTranslation();
+  const { photos, services, showToast } = useAppStores();
   const { showDialog } = useOverlays();
 
   useEffect(() => {

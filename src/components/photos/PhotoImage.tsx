@@ -1,5 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getThumbnailUri, resolveLocalUri } from '../../photos/photoFiles';
 import type { Photo } from '../../records/types';
@@ -31,7 +32,8 @@ export default function PhotoImage({
   variant,
   label,
 }: PhotoImageProps): ReactElement {
-  const { account, services, t } = useAppStores();
+  const { t } = useTranslation();
+  const { account, services } = useAppStores();
   const { fileSystem } = services;
   const [isMissing, setIsMissing] = useState(false);
   const isThumbnail = variant === 'thumbnail';

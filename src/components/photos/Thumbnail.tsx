@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import type { StackNavigation } from '../../navigation/routes';
@@ -33,7 +34,8 @@ function ignoreLongPress(): void {}
 function Thumbnail({ photo, label }: ThumbnailProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation<StackNavigation>();
-  const { account, t } = useAppStores();
+  const { t } = useTranslation();
+  const { account } = useAppStores();
   const { inputs, outline } = useEditor();
   const hasUploadFailed = photo.uploadState === 'failed';
   // The photo and its retry button each need a touch target.

@@ -28,6 +28,7 @@ export interface AccountState {
   /** Links the local records and runs the first sync. Rejects only if the session cannot be stored. */
   signIn: (tokens: Tokens, email: string) => Promise<void>;
   syncNow: () => Promise<void>;
+  loadUnsentCounts: () => Promise<UnsentCounts>;
   signOut: (localData: 'keep' | 'remove') => Promise<void>;
   /** Syncs, then signs out and removes the data. Calls `onUnsent` instead if that would lose any. */
   syncAndRemoveData: (
@@ -188,6 +189,7 @@ export function createAccountStore(
         const { syncNow } = await getSession();
         showSyncResult(dependencies, await syncNow());
       }),
+    loadUnsentCounts: () => database.runRead(selectUnsentCounts),
     signOut: localData =>
       runAction('signOut', () => enqueueTask(() => endSession(localData))),
     syncAndRemoveData: onUnsent =>
@@ -196,7 +198,7 @@ export function createAccountStore(
         // Rejects if the sync ended the session, as when another device deleted the account.
         await getSession();
         await database.flushChanges();
-        const counts = await database.runRead(selectUnsentCounts);
+        const counts = await store.getState().loadUnsentCounts();
         if (counts.changeCount + counts.photoCount > 0) {
           onUnsent(counts);
         } else {

@@ -1,12 +1,11 @@
 // A session is stored in three places that no transaction spans: the keychain,
 // the settings and the database. The device is signed in only while all three agree.
 import {
-  buildDataRemoval,
   buildOwnerStatements,
-  compactDatabase,
   prepareAccountLink,
   selectAccountLink,
 } from '../../database/accountLink';
+import { buildDataRemoval, compactDatabase } from '../../database/dataRemoval';
 import { SHARE_DIRECTORY } from '../../formats/fileNames';
 import { getPhotoDirectoryLock } from '../../photos/photoDirectoryLock';
 import { PHOTO_DIRECTORY, resolveLocalUri } from '../../photos/photoFiles';

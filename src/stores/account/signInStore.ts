@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ErrorCode } from '../../../protocol/api';
 import { emailSchema, signInCodeSchema } from '../../../protocol/credentials';
-import { getErrorResponse, isNetworkError } from '../../api/httpClient';
+import { getErrorResponse, isConnectionFailure } from '../../api/httpClient';
 import { requestSignInCode, verifySignInCode } from '../../api/signInApi';
-import { selectEntryCount } from '../../database/accountLink';
+import { selectEntryCount } from '../../database/entrySummaries';
 import type { StoreDependencies } from '../storeDependencies';
 import type { AccountStore } from './accountStore';
 import { normalizeCode } from './normalizeCode';
@@ -42,7 +42,7 @@ const ERRORS_BY_CODE: Partial<Record<ErrorCode, SignInError>> = {
 };
 
 function classifyError(error: unknown): SignInError {
-  if (isNetworkError(error)) {
+  if (isConnectionFailure(error)) {
     return 'unreachable';
   }
   const { code } = getErrorResponse(error);

@@ -21,14 +21,14 @@ export interface NativeInput extends InputState {
   supersededStates: InputState[];
 }
 
-export interface ChangeEvent {
+export interface InputChangeEvent {
   text: string;
   caretOffset?: number;
   /** The last key press since the previous change, or an empty string. */
   key: string;
 }
 
-export interface Change {
+export interface InputChange {
   baseState: InputState;
   /** True when the input has discarded a newer state than `baseState`. */
   isSuperseded: boolean;
@@ -60,8 +60,8 @@ export function getSelectionAfterSetting(
 function findChange(
   baseState: InputState,
   isSuperseded: boolean,
-  { text, caretOffset }: ChangeEvent,
-): Change {
+  { text, caretOffset }: InputChangeEvent,
+): InputChange {
   const replacement =
     findSelectionReplacement(baseState.text, text, baseState.selection) ??
     findReplacement(baseState.text, text, caretOffset);
@@ -73,7 +73,7 @@ function findChange(
 }
 
 /** The size of the edit, with fractions that break ties. The lowest cost is the likeliest. */
-function getCost(change: Change, event: ChangeEvent): number {
+function getCost(change: InputChange, event: InputChangeEvent): number {
   const { baseState, replacement, baseCaretOffset } = change;
   // iOS repeats a change event now and then, but one key is the likelier cause.
   if (baseState.text === event.text) {
@@ -95,7 +95,10 @@ function getCost(change: Change, event: ChangeEvent): number {
 }
 
 /** The likeliest edit behind `event`, among the states that `input` may have been in. */
-export function readChange(input: NativeInput, event: ChangeEvent): Change {
+export function readChange(
+  input: NativeInput,
+  event: InputChangeEvent,
+): InputChange {
   const { supersededStates, ...latestState } = input;
   const latestChange = findChange(latestState, false, event);
   const { start, end } = latestChange.replacement;

@@ -3,14 +3,14 @@ import type { Replacement } from '../../outline/textReplacement';
 import { getFieldText } from '../../outline/traversal';
 import type { Outline } from '../../outline/types';
 import type { FieldSelection } from './inputTracker';
-import { isSameRange, type Change } from './nativeInput';
+import { isSameRange, type InputChange } from './nativeInput';
 
 export interface FieldReplacement extends Replacement {
   fieldId: string;
 }
 
 /** A change that was made in an input with an outdated text or caret. */
-export interface OutdatedChange extends Change {
+export interface OutdatedChange extends InputChange {
   fieldId: string;
   /** True when the keyboard replaced a whole word, which can look like one typed letter. */
   isWordReplacement: boolean;

@@ -18,7 +18,7 @@ import {
   createRange,
   MAX_KEY_LENGTH,
   readChange,
-  type Change,
+  type InputChange,
 } from './nativeInput';
 import { redirectChange, type FieldReplacement } from './redirectChange';
 
@@ -103,7 +103,7 @@ export function createTypingActions(
     replaceText({ fieldId, start: offset, end, text: '' });
   }
 
-  function applyOwnChange(fieldId: string, change: Change): void {
+  function applyOwnChange(fieldId: string, change: InputChange): void {
     const { text, selection } = inputs.getInput(fieldId);
     const { text: baseText } = change.baseState;
     const fieldText = getFieldText(outline, fieldId);
@@ -120,7 +120,7 @@ export function createTypingActions(
     replaceText({ ...replacement, fieldId }, text);
   }
 
-  function applyOutdatedChange(fieldId: string, change: Change): void {
+  function applyOutdatedChange(fieldId: string, change: InputChange): void {
     const { text, selection } = inputs.getInput(fieldId);
     const { replacement, baseCaretOffset } = change;
     const { key = '', isApplied = false } = keyPress ?? {};

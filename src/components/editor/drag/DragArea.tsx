@@ -75,7 +75,7 @@ export default function DragArea({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="drag-area" collapsable={false} style={styles.area}>
+      <View collapsable={false} style={styles.area}>
         {children}
         <DragOverlay
           fingerY={fingerY}

@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import {
   findDropTarget,
   findRowIndex,
@@ -37,12 +38,12 @@ export interface DragSession {
 }
 
 /** Negative near the top edge, positive near the bottom edge, and 0 in between. */
-export function getAutoScrollSpeed(y: number, viewportHeight: number): number {
+function getAutoScrollSpeed(y: number, viewportHeight: number): number {
   const edgeHeight = Math.min(AUTO_SCROLL_EDGE_HEIGHT, viewportHeight / 4);
   const topOverlap = Math.max(edgeHeight - y, 0);
   const bottomOverlap = Math.max(y - (viewportHeight - edgeHeight), 0);
   const ratio = (bottomOverlap - topOverlap) / AUTO_SCROLL_EDGE_HEIGHT;
-  return Math.min(Math.max(ratio, -1), 1) * MAX_AUTO_SCROLL_POINTS_PER_MS;
+  return clamp(ratio, -1, 1) * MAX_AUTO_SCROLL_POINTS_PER_MS;
 }
 
 /** Lifts the row at `startPoint`. Null when there is none. */

@@ -2,7 +2,7 @@ import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { Size } from '../../../photos/photoSizes';
+import type { Size } from '../../../utils/imageSize';
 import type { Photo } from '../../../records/types';
 import { SPACE } from '../../../theme/tokens';
 import { DirectionContext } from '../../appContext';

@@ -1,5 +1,5 @@
 // A worklet captures the functions that it calls when it is defined, so each comes before its callers.
-import type { Size } from '../../../photos/photoSizes';
+import type { Size } from '../../../utils/imageSize';
 
 const MIN_DOUBLE_TAP_SCALE = 2.5;
 const MAX_DOUBLE_TAP_SCALE = 16;

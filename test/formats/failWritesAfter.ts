@@ -11,7 +11,7 @@ const DISK_WRITES = [
  * Lets `allowedCount` file and database writes succeed and rejects every later one. After a
  * kill, deletes fail too, so no clean-up code has an effect. Returns the function that ends the fault.
  */
-export function failWrites(
+export function failWritesAfter(
   { services: { fileSystem }, connection }: TestDevice,
   fault: 'kill' | 'full disk',
   allowedCount: number,

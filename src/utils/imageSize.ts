@@ -1,15 +1,13 @@
-import type { JpegOptions } from '../../src/platform/services';
-
-export interface ImageSize {
+export interface Size {
   width: number;
   height: number;
 }
 
-/** Like expo-image-manipulator, this enlarges an image that is smaller than `resize`. */
-export function getResizedSize(
-  { width, height }: ImageSize,
-  resize: JpegOptions['resize'],
-): ImageSize {
+/** `size` with one side set as `resize` says, and the other following the aspect ratio. */
+export function getScaledSize(
+  { width, height }: Size,
+  resize: { width: number } | { height: number } | null,
+): Size {
   if (!resize) {
     return { width, height };
   }
