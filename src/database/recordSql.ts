@@ -82,12 +82,12 @@ export async function selectJsonValues<Value>(
   source: string,
   parameters?: SqlValue[],
 ): Promise<Value[]> {
-  const [row] = await runQuery<{ items: string | null }>(
-    `SELECT group_concat(item) AS items
+  const [row] = await runQuery<{ items: string }>(
+    `SELECT concat('[', group_concat(item), ']') AS items
      FROM (SELECT ${expression} AS item FROM ${source})`,
     parameters,
   );
-  return JSON.parse(`[${row?.items ?? ''}]`) as Value[];
+  return JSON.parse(row!.items) as Value[];
 }
 
 /** `clauses` is the SQL after `FROM collection`. Values belong in `parameters`. */
