@@ -2,8 +2,11 @@ import uuid from 'react-native-uuid';
 import { UNSAVED_TIMESTAMP } from './timestamps';
 import type { Bullet, Entry, RecordSet } from './types';
 
-export function createId(): string {
-  return uuid.v4();
+/** A version 7 UUID. It starts with the time, so new records are adjacent in every id index. */
+export function createId(timeMs = Date.now()): string {
+  const time = timeMs.toString(16).padStart(12, '0');
+  const randomDigits = uuid.v4().slice('xxxxxxxx-xxxx-4'.length);
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomDigits}`;
 }
 
 export function createEntry(createdAt: string, id: string = createId()): Entry {
