@@ -182,3 +182,19 @@ describe('an import', () => {
     ]);
   });
 });
+
+it('has nothing to upload after downloading a photo whose queued file was removed', async () => {
+  const { appA, entryId } = await createSyncedApps();
+  await addPhoto(appA, entryId, 'x');
+  await syncApps(appA);
+  appA.device.sqlite.run(
+    "UPDATE photos SET localUri = NULL, uploadState = 'queued'",
+  );
+
+  await syncApps(appA);
+  await waitForPendingWork();
+
+  expect(await listPhotos(appA)).toMatchObject([
+    { localUri: expect.any(String), uploadState: 'done' },
+  ]);
+});

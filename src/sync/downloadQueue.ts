@@ -25,7 +25,10 @@ async function downloadPhoto(
 ): Promise<void> {
   const bytes = await context.api.downloadPhoto(remoteKey);
   const localUri = await storePhotoBytes(context.services, photoId, bytes);
-  await writePhotoFileState(context, photoId, { localUri });
+  await writePhotoFileState(context, photoId, {
+    localUri,
+    uploadState: 'done',
+  });
 }
 
 export function createDownloadQueue(
