@@ -117,19 +117,19 @@ async function readTextFile(
 /** Reads and validates `document` and stores nothing. Rejects with an `ImportError` for a bad file. */
 export async function readImportFile(
   services: Services,
-  document: PickedDocument,
+  pickedDocument: PickedDocument,
 ): Promise<ImportSource> {
   const { fileSystem } = services;
   const file: RandomAccessFile = {
-    size: await fileSystem.getFileSize(document.path),
-    readRange: range => fileSystem.readBytes(document.path, range),
+    size: await fileSystem.getFileSize(pickedDocument.path),
+    readRange: range => fileSystem.readBytes(pickedDocument.path, range),
   };
   if (file.size === 0) {
     throw new ImportError('emptyFile');
   }
   const source = (await hasZipSignature(file))
     ? await readBackup(file)
-    : await readTextFile(services, document, file.size);
+    : await readTextFile(services, pickedDocument, file.size);
   const entries = source.entries.filter(
     ({ entry, bullets }) => entry.title !== '' || bullets.length > 0,
   );

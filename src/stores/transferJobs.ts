@@ -101,18 +101,18 @@ export async function runImport(
   { services, database }: StoreDependencies,
   onProgress: ProgressListener,
 ): Promise<TransferResult> {
-  const document = await services.pickDocument().catch(() => {
+  const pickedDocument = await services.pickDocument().catch(() => {
     throw new ImportError('unavailableFile');
   });
-  if (!document) {
+  if (!pickedDocument) {
     return { status: 'cancelled' };
   }
   try {
-    const source = await readImportFile(services, document);
+    const source = await readImportFile(services, pickedDocument);
     const summary = await importEntries(services, database, source, onProgress);
     return { status: 'imported', summary };
   } finally {
-    await services.fileSystem.deletePath(document.path).catch(() => {
+    await services.fileSystem.deletePath(pickedDocument.path).catch(() => {
       // The copy is in the cache directory, which the system also clears.
     });
   }
