@@ -6,12 +6,13 @@ export const MAX_PASTED_LINES = 500;
 /** A line break together with the blank lines after it. */
 export const LINE_BREAKS = /[\r\n\u2028\u2029](?:\s*[\r\n\u2028\u2029])?/;
 
-const LINE = /[^\r\n\u2028\u2029]+/g;
+// The patterns below have no unbounded quantifier, which could overflow the
+// regular expression stack on a line of several megabytes.
+export const LINE_BREAK = /[\r\n\u2028\u2029]/;
 /** Word writes its second- and third-level markers as `o` and `§` before a tab. */
-const LIST_MARKER =
-  /^(?:(?:[-*+•◦▪–⁃●○■]|\d{1,9}[.)])\s+|[o§·\uf0a7\uf0b7]\t\s*)/;
-const TASK_BOX = /^\[([ xX])\](?:\s+|$)/;
-const STRIKETHROUGH = /^~~(.+)~~((?: \[photo\])*)$/;
+const LIST_MARKER = /^(?:(?:[-*+•◦▪–⁃●○■]|\d{1,9}[.)])\s|[o§·\uf0a7\uf0b7]\t)/;
+const TASK_BOX = /^\[([ xX])\](?:\s|$)/;
+const STRIKETHROUGH_MARK = '~~';
 /** A NUL, which SQLite and PostgreSQL cannot store, or a surrogate, paired or not. */
 const NUL_OR_SURROGATE = /\0|[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
@@ -35,18 +36,29 @@ export function getIndentLevel(line: string): number {
   return tabCount + Math.floor((indent.length - tabCount) / 2);
 }
 
+/** Removes the marks of `~~text~~` when only photo placeholders follow it. */
+function removeStrikethrough(content: string): string {
+  const end = content.lastIndexOf(STRIKETHROUGH_MARK);
+  const text = content.slice(STRIKETHROUGH_MARK.length, end);
+  const suffix = content.slice(end + STRIKETHROUGH_MARK.length);
+  const isStruckThrough =
+    content.startsWith(STRIKETHROUGH_MARK) &&
+    text !== '' &&
+    !text.includes(STRIKETHROUGH_MARK) &&
+    suffix.replaceAll(' [photo]', '') === '';
+  return isStruckThrough ? text + suffix : content;
+}
+
 /** Strips the indent, the list marker and the completion marks of one line. */
 export function parseLineContent(line: string): Omit<OutlineLine, 'depth'> {
-  const content = line.trimStart().replace(LIST_MARKER, '').trimEnd();
+  const content = line.trimStart().replace(LIST_MARKER, '').trim();
   const taskBox = TASK_BOX.exec(content);
   if (taskBox) {
-    const text = content.slice(taskBox[0].length);
+    const text = content.slice(taskBox[0].length).trimStart();
     return { text, completed: taskBox[1] !== ' ' };
   }
-  const [, struckText, photoMarks = ''] = STRIKETHROUGH.exec(content) ?? [];
-  return struckText && !struckText.includes('~~')
-    ? { text: struckText + photoMarks, completed: true }
-    : { text: content, completed: false };
+  const text = removeStrikethrough(content);
+  return { text, completed: text !== content };
 }
 
 /** Returns a function from each line's indent level to its depth, for lines in order. */
@@ -64,8 +76,8 @@ export function createDepthTracker(): (indentLevel: number) => number {
 export function parseLines(text: string, maxLineCount: number): ParsedText {
   const lines: OutlineLine[] = [];
   const getDepth = createDepthTracker();
-  for (const [match] of text.matchAll(LINE)) {
-    const line = removeUnstorableCharacters(match);
+  for (const rawLine of text.split(LINE_BREAK)) {
+    const line = removeUnstorableCharacters(rawLine);
     if (line.trim() === '') {
       continue;
     }

@@ -7,6 +7,7 @@ import type { Bullet } from '../records/types';
 import { findCaretBelow } from './carets';
 import { createLine, insertLines, type Insertion } from './insertCommands';
 import {
+  LINE_BREAK,
   LINE_BREAKS,
   MAX_PASTED_LINES,
   createDepthTracker,
@@ -36,7 +37,7 @@ function createTextPatch({ bullet }: BulletNode, text: string): Patch<Bullet> {
 
 /** One line is typing, also with a line break before or after it, as dictation inserts. */
 function isPaste(text: string): boolean {
-  return text.length > MAX_BULLET_TEXT_LENGTH || LINE_BREAKS.test(text.trim());
+  return text.length > MAX_BULLET_TEXT_LENGTH || LINE_BREAK.test(text.trim());
 }
 
 /** Puts the first of `lines` into `node`, its children under `node`, and the rest after it. */
@@ -198,7 +199,7 @@ export function replaceTitleText(
 
   const offset = replacement.start + firstLine.length;
   const keepsFocus =
-    offset <= title.length && !LINE_BREAKS.test(replacement.text);
+    offset <= title.length && !LINE_BREAK.test(replacement.text);
   const titleCaret = keepsFocus ? { fieldId: id, offset } : null;
   if (lines.length > 0) {
     const { bullets, caret } = insertFirstLines(outline, lines);
