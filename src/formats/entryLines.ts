@@ -4,7 +4,11 @@ import {
 } from '../../protocol/limits';
 import { PHOTO_PLACEHOLDER } from '../outline/formatText';
 import { createLine, createLineBullets } from '../outline/insertCommands';
-import { LINE_BREAKS, removeUnstorableCharacters } from '../outline/parseLines';
+import {
+  LINE_BREAK,
+  LINE_BREAKS,
+  removeUnstorableCharacters,
+} from '../outline/parseLines';
 import { findSplitOffset, splitLongText } from '../outline/splitLongText';
 import { getPhotos, visitSubtrees } from '../outline/traversal';
 import type { Outline } from '../outline/types';
@@ -12,12 +16,11 @@ import { createEntry } from '../records/factories';
 import { ImportError, MAX_IMPORTED_LINE_COUNT } from './importError';
 import type { EntryLine, EntryRecords, LineEntry } from './types';
 
-const LINE_END = /\r\n|[\r\n\u2028\u2029]/;
 const MARKER_ONLY_LINE = /^\s*[-*+•]$/;
 
 /** Keeps blank lines, and gives an empty list item back the space that editors trim after its marker. */
 export function splitFileLines(text: string): string[] {
-  const lines = text.split(LINE_END, MAX_IMPORTED_LINE_COUNT + 1);
+  const lines = text.split(LINE_BREAK, MAX_IMPORTED_LINE_COUNT + 1);
   if (lines.length > MAX_IMPORTED_LINE_COUNT) {
     throw new ImportError('tooManyLines');
   }

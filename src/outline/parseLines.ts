@@ -1,3 +1,4 @@
+import { PHOTO_PLACEHOLDER } from './formatText';
 import { splitLongText } from './splitLongText';
 import type { OutlineLine } from './types';
 
@@ -8,7 +9,7 @@ export const LINE_BREAKS = /[\r\n\u2028\u2029](?:\s*[\r\n\u2028\u2029])?/;
 
 // The patterns below have no unbounded quantifier, which could overflow the
 // regular expression stack on a line of several megabytes.
-export const LINE_BREAK = /[\r\n\u2028\u2029]/;
+export const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/;
 /** Word writes its second- and third-level markers as `o` and `§` before a tab. */
 const LIST_MARKER = /^(?:(?:[-*+•◦▪–⁃●○■]|\d{1,9}[.)])\s|[o§·\uf0a7\uf0b7]\t)/;
 const TASK_BOX = /^\[([ xX])\](?:\s|$)/;
@@ -45,7 +46,7 @@ function removeStrikethrough(content: string): string {
     content.startsWith(STRIKETHROUGH_MARK) &&
     text !== '' &&
     !text.includes(STRIKETHROUGH_MARK) &&
-    suffix.replaceAll(' [photo]', '') === '';
+    suffix.replaceAll(` ${PHOTO_PLACEHOLDER}`, '') === '';
   return isStruckThrough ? text + suffix : content;
 }
 
@@ -72,11 +73,21 @@ export function createDepthTracker(): (indentLevel: number) => number {
   };
 }
 
+/** Lazy, so that a large paste is read only as far as its line limit. */
+function* iterateLines(text: string): Generator<string> {
+  let start = 0;
+  for (const match of text.matchAll(new RegExp(LINE_BREAK, 'g'))) {
+    yield text.slice(start, match.index);
+    start = match.index + match[0].length;
+  }
+  yield text.slice(start);
+}
+
 /** One line for each non-blank line of `text`. An over-long line continues in the next. */
 export function parseLines(text: string, maxLineCount: number): ParsedText {
   const lines: OutlineLine[] = [];
   const getDepth = createDepthTracker();
-  for (const rawLine of text.split(LINE_BREAK)) {
+  for (const rawLine of iterateLines(text)) {
     const line = removeUnstorableCharacters(rawLine);
     if (line.trim() === '') {
       continue;
