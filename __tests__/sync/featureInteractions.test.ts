@@ -198,3 +198,18 @@ it('has nothing to upload after downloading a photo whose queued file was remove
     { localUri: expect.any(String), uploadState: 'done' },
   ]);
 });
+
+it('restores a deleted bullet when the upload of its new photo completes', async () => {
+  const { appA, entryId } = await createSyncedApps('- x');
+  await addPhoto(appA, entryId, 'x');
+  appA.device.sqlite.run(
+    "UPDATE bullets SET text = '', deleted = 1, purged = 1",
+  );
+
+  await syncApps(appA);
+
+  const sql = 'SELECT deleted, purged FROM bullets';
+  expect(await appA.device.connection.runQuery(sql)).toEqual([
+    { deleted: 0, purged: 0 },
+  ]);
+});

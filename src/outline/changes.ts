@@ -1,4 +1,7 @@
-import { createBulletTombstone } from '../records/factories';
+import {
+  createBulletTombstone,
+  createRestoredRecord,
+} from '../records/factories';
 import type { Bullet, Change, ChangeSet } from '../records/types';
 import type { Edit, Outline, Patch } from './types';
 
@@ -49,12 +52,10 @@ export function buildChangeSet(
   const writesEntry =
     title !== undefined || photos.length > 0 || !bullets.every(isCollapsePatch);
   // Editing restores an entry that another device has deleted meanwhile.
-  const editedEntry = {
+  const editedEntry = createRestoredRecord({
     ...entry,
     title: title ?? entry.title,
-    deleted: false,
-    purged: false,
-  };
+  });
   return {
     entries: writesEntry ? [{ before: entry, after: editedEntry }] : [],
     bullets: applyPatches(

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import { UNSAVED_TIMESTAMP } from './timestamps';
-import type { Bullet, Entry, RecordSet } from './types';
+import type { AnyRecord, Bullet, Entry, RecordSet } from './types';
 
 /** A version 7 UUID. It starts with the time, so new records are adjacent in every id index. */
 export function createId(timeMs = Date.now()): string {
@@ -46,6 +46,12 @@ export function createBulletTombstone(bullet: Bullet): Bullet {
 
 export function createEntryTombstone(entry: Entry): Entry {
   return { ...entry, title: '', deleted: true, purged: true };
+}
+
+export function createRestoredRecord<Item extends AnyRecord>(
+  record: Item,
+): Item {
+  return { ...record, deleted: false, purged: false };
 }
 
 export function createRecordSet({

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PageRange } from '../database/entrySummaries';
+import { createSerialJob } from '../utils/createSerialJob';
 import { createSerialQueue } from '../utils/createSerialQueue';
 
 export const PAGE_ITEM_COUNT = 30;
@@ -19,7 +20,6 @@ export function createPagedListStore<Item>(
   readPage: (range: PageRange<Item>) => Promise<Item[]>,
 ): PagedListStore<Item> {
   const enqueueTask = createSerialQueue();
-  let queuedReload: Promise<void> | null = null;
 
   return createStore<PagedListState<Item>>((set, get) => {
     async function appendPage(items: Item[], limit: number): Promise<void> {
@@ -32,17 +32,16 @@ export function createPagedListStore<Item>(
       }
     }
 
+    const reloadJob = createSerialJob(() => {
+      const pageCount = Math.ceil(get().items.length / PAGE_ITEM_COUNT) || 1;
+      return appendPage([], pageCount * PAGE_ITEM_COUNT);
+    }, enqueueTask);
+
     return {
       items: [],
       status: 'loading',
       hasMore: false,
-      reloadItems: () =>
-        (queuedReload ??= enqueueTask(() => {
-          queuedReload = null;
-          const pageCount =
-            Math.ceil(get().items.length / PAGE_ITEM_COUNT) || 1;
-          return appendPage([], pageCount * PAGE_ITEM_COUNT);
-        })),
+      reloadItems: reloadJob.requestRun,
       loadNextPage: () =>
         enqueueTask(async () => {
           if (get().hasMore) {

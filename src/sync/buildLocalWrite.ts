@@ -4,12 +4,6 @@ import { getNextTimestamp } from '../records/timestamps';
 import type { AnyRecord, RecordSet } from '../records/types';
 import type { StorageContext } from './syncContext';
 
-export function createRestoredRecord<Item extends AnyRecord>(
-  record: Item,
-): Item {
-  return { ...record, deleted: false, purged: false };
-}
-
 export function createNextVersion<Item extends AnyRecord>(
   { services, database }: StorageContext,
   record: Item,

@@ -3,7 +3,7 @@ import { getErrorStatus } from '../api/httpClient';
 import { selectDownloads } from '../database/photoTransfers';
 import { UnreadableImageError } from '../photos/renderJpeg';
 import { storePhotoBytes } from '../photos/storePhotoBytes';
-import { createSerialJob, type SerialJob } from './createSerialJob';
+import { createSerialJob, type SerialJob } from '../utils/createSerialJob';
 import type { SyncContext } from './syncContext';
 import { writePhotoFileState } from './writePhotoFileState';
 

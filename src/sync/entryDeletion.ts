@@ -12,10 +12,11 @@ import {
   createBulletTombstone,
   createEntryTombstone,
   createRecordSet,
+  createRestoredRecord,
 } from '../records/factories';
 import { formatTimestamp } from '../records/timestamps';
 import type { RecordSet } from '../records/types';
-import { buildLocalWrite, createRestoredRecord } from './buildLocalWrite';
+import { buildLocalWrite } from './buildLocalWrite';
 import type { StorageContext } from './syncContext';
 
 const RETENTION_MS = TOMBSTONE_RETENTION_DAYS * millisecondsInDay;

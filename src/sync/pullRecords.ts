@@ -15,7 +15,7 @@ import {
 } from '../database/syncCursors';
 import { prepareAcknowledgement } from '../database/unsentRecords';
 import type { RunQuery } from '../platform/services';
-import { createRecordSet } from '../records/factories';
+import { createRecordSet, createRestoredRecord } from '../records/factories';
 import { formatTimestamp } from '../records/timestamps';
 import type {
   AnyRecord,
@@ -24,7 +24,7 @@ import type {
   RecordSet,
   RecordTypes,
 } from '../records/types';
-import { createNextVersion, createRestoredRecord } from './buildLocalWrite';
+import { createNextVersion } from './buildLocalWrite';
 import { resolvePulledRecords, type LocalState } from './resolvePulledRecords';
 import type { SyncContext } from './syncContext';
 

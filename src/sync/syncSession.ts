@@ -3,7 +3,7 @@ import { isConnectionFailure } from '../api/httpClient';
 import type { LocalDatabase } from '../database/localDatabase';
 import { selectUnsentCounts } from '../database/unsentRecords';
 import type { Services, Tokens } from '../platform/services';
-import { createSerialJob } from './createSerialJob';
+import { createSerialJob } from '../utils/createSerialJob';
 import { createDownloadQueue } from './downloadQueue';
 import type { SyncContext } from './syncContext';
 import { syncRecords, type RecordSyncResult } from './syncRecords';

@@ -9,9 +9,10 @@ import {
 import { selectRecordsById } from '../database/recordSql';
 import { resolveLocalUri } from '../photos/photoFiles';
 import type { RunQuery } from '../platform/services';
+import { createRestoredRecord } from '../records/factories';
 import type { Photo } from '../records/types';
-import { buildLocalWrite, createRestoredRecord } from './buildLocalWrite';
-import { createSerialJob, type SerialJob } from './createSerialJob';
+import { buildLocalWrite } from './buildLocalWrite';
+import { createSerialJob, type SerialJob } from '../utils/createSerialJob';
 import type { SyncContext } from './syncContext';
 import { writePhotoFileState } from './writePhotoFileState';
 

@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../utils/createSerialQueue';
+import { createSerialQueue, type EnqueueTask } from './createSerialQueue';
 
 export interface SerialJob<Result> {
   /** Resolves with a run that starts after this call. Calls during a run share the next one. */
@@ -8,8 +8,8 @@ export interface SerialJob<Result> {
 
 export function createSerialJob<Result>(
   runJob: () => Promise<Result>,
+  enqueueTask: EnqueueTask = createSerialQueue(),
 ): SerialJob<Result> {
-  const enqueueTask = createSerialQueue();
   let queuedRun: Promise<Result> | null = null;
   return {
     requestRun: () =>
